@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+// Asset paths in app.json are relative to the repository root, one directory above this project.
+const rootConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+
+module.exports = {
+  ...rootConfig,
+  platforms: [...rootConfig.platforms, 'web'],
+  web: { output: 'single', favicon: '../assets/icon.png' },
+};

@@ -1,0 +1,15 @@
+const sharedConfig = {
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+};
+
+// Screen tests (*.test.tsx) run under both presets; other tests run once.
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    { ...sharedConfig, preset: 'jest-expo/ios', testMatch: ['**/*.test.{ts,tsx}'] },
+    { ...sharedConfig, preset: 'jest-expo/android', testMatch: ['**/*.test.tsx'] },
+  ],
+};

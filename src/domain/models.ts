@@ -1,0 +1,43 @@
+/** Names for the API's generated types. This type-only import is the domain's only upward one. */
+import type { components } from '../services/api/schema';
+
+type Schemas = components['schemas'];
+
+export type Activity = Schemas['Activity'];
+export type Audience = Schemas['Audience'];
+export type AuthResponse = Schemas['AuthResponse'];
+export type Catalogue = Schemas['Catalogue'];
+export type Chapter = Schemas['Chapter'];
+export type Comment = Schemas['Comment'];
+export type CommentPage = Schemas['CommentPage'];
+export type DeliveryType = Schemas['DeliveryType'];
+export type Enrollment = Schemas['Enrollment'];
+export type Entitlement = Schemas['Entitlement'];
+export type EntitlementStatus = Schemas['EntitlementStatus'];
+export type Equipment = Schemas['Equipment'];
+export type Favourite = Schemas['Favourite'];
+export type Measurement = Schemas['Measurement'];
+export type Offer = Schemas['Offer'];
+export type Photo = Schemas['Photo'];
+export type PlannedSession = Schemas['PlannedSession'];
+export type Playback = Schemas['Playback'];
+export type Pose = Schemas['Pose'];
+export type Profile = Schemas['Profile'];
+export type Program = Schemas['Program'];
+export type Session = Schemas['Session'];
+export type SessionDetail = Schemas['SessionDetail'];
+export type SessionLevel = Schemas['SessionLevel'];
+export type SessionNote = Schemas['SessionNote'];
+export type SignUpRequest = Schemas['SignUpRequest'];
+export type Stage = Schemas['Stage'];
+export type StageName = Schemas['StageName'];
+export type SyncChanges = Schemas['SyncChanges'];
+export type SyncRequest = Schemas['SyncRequest'];
+export type SyncResponse = Schemas['SyncResponse'];
+export type TokenPair = Schemas['TokenPair'];
+export type Tombstone = Schemas['Tombstone'];
+export type Units = Schemas['Units'];
+export type User = Schemas['User'];
+export type UserBlock = Schemas['UserBlock'];
+export type UserLevel = Schemas['UserLevel'];
+export type WorkoutLog = Schemas['WorkoutLog'];
