@@ -1,0 +1,20 @@
+from django.contrib import admin
+from django.urls import include, path
+
+from core.views import HealthView
+
+urlpatterns = [
+    path("", include("sync.urls")),
+    path("", include("catalogue.urls")),
+    path("", include("comments.urls")),
+    path("", include("progress.urls")),
+    path("", include("training.urls")),
+    path("", include("accounts.urls")),
+    path("", include("billing.urls")),
+    path("health", HealthView.as_view()),
+    path("console/", admin.site.urls),
+]
+
+handler400 = "core.views.handle_bad_request"
+handler404 = "core.views.handle_not_found"
+handler500 = "core.views.handle_server_error"

@@ -1,0 +1,51 @@
+from django.db import DatabaseError, connection
+from django.http import HttpRequest, JsonResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers, status
+from rest_framework.permissions import AllowAny
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from core.errors import NOT_FOUND_MESSAGE, ApiError
+from core.serializers import CamelCaseSerializer
+
+
+class PublicAPIView(APIView):
+    """A view for anyone. It ignores the Authorization header, so a stale token causes no 401."""
+
+    authentication_classes = []
+    permission_classes = [AllowAny]
+
+
+class HealthSerializer(CamelCaseSerializer):
+    status = serializers.CharField()
+
+
+class HealthView(PublicAPIView):
+    @extend_schema(operation_id="getHealth", responses=HealthSerializer)
+    def get(self, request: Request) -> Response:
+        """Answers 200 while PostgreSQL is reachable. The API serves requests without Redis."""
+        try:
+            with connection.cursor() as cursor:
+                cursor.execute("SELECT 1")
+        except DatabaseError as error:
+            raise ApiError(
+                code="database_unavailable",
+                message="PostgreSQL is unreachable.",
+                status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
+            ) from error
+        return Response({"status": "ok"})
+
+
+def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse({"code": "bad_request", "message": "The request is malformed."}, status=400)
+
+
+def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse({"code": "not_found", "message": NOT_FOUND_MESSAGE}, status=404)
+
+
+def handle_server_error(request: HttpRequest) -> JsonResponse:
+    message = "Something went wrong on our side. Please try again."
+    return JsonResponse({"code": "server_error", "message": message}, status=500)
