@@ -37,7 +37,12 @@ SPECTACULAR_SETTINGS = {
         "EntitlementStatus": "billing.models.EntitlementStatus",
         "BillingEventType": "billing.models.BillingEventType",
         # Catalogue
-        #
+        "Activity": "catalogue.choices.Activity",
+        "Audience": "catalogue.choices.Audience",
+        "Equipment": "catalogue.choices.Equipment",
+        "ProgramKind": "catalogue.choices.ProgramKind",
+        "ProgramSchedule": "catalogue.choices.ProgramSchedule",
+        "SessionLevel": "catalogue.choices.SessionLevel",
         # Synced records, comments and photos
     },
 }
