@@ -1,0 +1,200 @@
+import { countDaysBetween, DAYS_PER_WEEK, toCalendarDate } from './calendarDates';
+import type { CatalogueIndex } from './catalogue';
+import { getDisplayMinutes } from './durations';
+import type {
+  Activity,
+  Audience,
+  Profile,
+  Program,
+  Session,
+  SessionLevel,
+  Stage,
+  UserLevel,
+  WorkoutLog,
+} from './models';
+import { listProgramSessions } from './programProgress';
+import { getSafetyPeriod, isSessionSuitable, type SafetyPeriod } from './safety';
+import { POSTPARTUM_WEEK_COUNT } from './stageWeeks';
+import { canFollowProgram, getSessionLocks } from './weekLocks';
+
+export interface RecommendationContext {
+  catalogue: CatalogueIndex;
+  /** Null for a visitor, who gets a general beginner's recommendations. */
+  stage: Stage | null;
+  profile: Pick<Profile, 'level' | 'preferredAudience'> | null;
+  now: Date;
+}
+
+export const TIME_LIMITS_MIN = [5, 10, 20, 40] as const;
+
+const SUGGESTION_COUNT = 8;
+const RECENT_LOG_DAYS = 7;
+const USER_LEVELS: readonly SessionLevel[] = ['beginner', 'intermediate', 'advanced'];
+const GENTLE_ACTIVITIES: readonly Activity[] = ['relaxation', 'stretching', 'yoga', 'pilates'];
+/** The catalogue has no flag for a general session whose text mentions these subjects. */
+const SENSITIVE_TEXT_PATTERN =
+  /\b(bab(y|ies)|newborn|bump|pregnan|birth|p(re|ost)natal|postpartum|pram|buggy|feeding|nap\b|naps\b|weight.loss)/i;
+
+type Content = Pick<Session, 'title' | 'description' | 'level' | 'audience'>;
+
+interface Preferences {
+  period: SafetyPeriod | null;
+  /** Acceptable levels and audiences, best first. */
+  levels: SessionLevel[];
+  audiences: Audience[];
+}
+
+function listLevelsUpTo(level: UserLevel): SessionLevel[] {
+  return USER_LEVELS.slice(0, USER_LEVELS.indexOf(level) + 1).reverse();
+}
+
+function getPreferences({ stage, profile, now }: RecommendationContext): Preferences {
+  const period = getSafetyPeriod(stage, now);
+  const levels = listLevelsUpTo(profile?.level ?? 'beginner');
+  if (period === 'pregnancy') return { period, levels: ['pregnancy'], audiences: ['mothers'] };
+  if (period === 'gentle') return { period, levels: ['beginner'], audiences: ['mothers'] };
+  if (period) return { period, levels: ['postpartum'], audiences: ['mothers'] };
+  if (stage?.stage === 'postpartum') {
+    const isFirstYear =
+      countDaysBetween(stage.birthDate ?? now, now) < POSTPARTUM_WEEK_COUNT * DAYS_PER_WEEK;
+    return {
+      period,
+      levels: isFirstYear ? ['postpartum', ...levels] : [...levels, 'postpartum'],
+      audiences: ['mothers'],
+    };
+  }
+  const audience = profile?.preferredAudience ?? 'mothers';
+  return { period, levels, audiences: audience === 'fathers' ? [audience, 'mothers'] : [audience] };
+}
+
+/** Lower is better; null when the level or the audience does not suit. */
+function getPreferenceRank(content: Content, { levels, audiences }: Preferences): number | null {
+  const levelIndex = levels.indexOf(content.level);
+  const audienceIndex = audiences.indexOf(content.audience);
+  return levelIndex < 0 || audienceIndex < 0 ? null : audienceIndex * levels.length + levelIndex;
+}
+
+function hasSensitiveText({ title, description }: Content): boolean {
+  return SENSITIVE_TEXT_PATTERN.test(`${title} ${description}`);
+}
+
+export function isGentleSession(session: Session): boolean {
+  return (
+    session.level === 'beginner' &&
+    session.isLowImpact &&
+    GENTLE_ACTIVITIES.includes(session.activity) &&
+    !hasSensitiveText(session)
+  );
+}
+
+/** Whether the app may promote `program`, whatever the user's level and audience. */
+export function isProgramSuitable(program: Program, context: RecommendationContext): boolean {
+  const { catalogue, stage, now } = context;
+  if (!canFollowProgram(program, stage?.stage)) return false;
+  const period = getSafetyPeriod(stage, now);
+  if (period === null) {
+    const isStageLevel = !USER_LEVELS.includes(program.level);
+    return !isStageLevel || (program.level === 'postpartum' && stage?.stage === 'postpartum');
+  }
+  if (program.isWeightLoss) return false;
+  // The weeks of a dated program progress with the stage, so its later sessions do not count.
+  if (program.schedule !== 'self_paced') return true;
+  const sessions = listProgramSessions(program, catalogue);
+  if (period === 'gentle') {
+    return (
+      program.audience !== 'children' &&
+      !hasSensitiveText(program) &&
+      sessions.every(isGentleSession)
+    );
+  }
+  return sessions.every((session) => isSessionSuitable(session, period));
+}
+
+/** The programs that suit the user, best first. */
+export function recommendPrograms(context: RecommendationContext): Program[] {
+  const preferences = getPreferences(context);
+  // Fathers and children have few programs, so theirs are recommended at every level.
+  const levels =
+    preferences.audiences[0] === 'mothers'
+      ? preferences.levels
+      : [...new Set([...preferences.levels, ...USER_LEVELS])];
+  return context.catalogue.programs
+    .filter((program) => program.sessionIds.length > 0 && isProgramSuitable(program, context))
+    .flatMap((program) => {
+      const rank = getPreferenceRank(program, { ...preferences, levels });
+      const scheduleRank = program.schedule === 'self_paced' ? 1 : 0;
+      return rank === null ? [] : [{ program, rank, scheduleRank }];
+    })
+    .sort((first, second) => first.rank - second.rank || first.scheduleRank - second.scheduleRank)
+    .map(({ program }) => program);
+}
+
+/** Every program: recommended ones, other suitable ones, then the rest. */
+export function sortPrograms(context: RecommendationContext): Program[] {
+  const { programs } = context.catalogue;
+  if (!context.stage) return programs;
+  const suitablePrograms = programs.filter((program) => isProgramSuitable(program, context));
+  return [...new Set([...recommendPrograms(context), ...suitablePrograms, ...programs])];
+}
+
+function listSuggestibleSessions(context: RecommendationContext, preferences: Preferences) {
+  const { catalogue, stage, now } = context;
+  const { period } = preferences;
+  const locks = getSessionLocks(catalogue.programs, stage, now);
+  const weightLossSessionIds = new Set(
+    catalogue.programs.flatMap((program) => (program.isWeightLoss ? program.sessionIds : [])),
+  );
+  return catalogue.sessions.filter(
+    (session) =>
+      getPreferenceRank(session, preferences) !== null &&
+      !locks.has(session.id) &&
+      !(period && weightLossSessionIds.has(session.id)) &&
+      (period === 'gentle' ? isGentleSession(session) : isSessionSuitable(session, period)),
+  );
+}
+
+/** FNV-1a. Hashing the date with a session id gives an order that changes once a day. */
+function hashText(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}
+
+/**
+ * Sessions of at most `timeLimitMin` that suit the user. Those that fill more than half of the
+ * time come first. Sessions logged in the last week are left out, unless nothing else fits.
+ */
+export function suggestSessions(
+  context: RecommendationContext,
+  logs: readonly WorkoutLog[],
+  timeLimitMin: number,
+): Session[] {
+  const preferences = getPreferences(context);
+  const today = toCalendarDate(context.now);
+  const recentSince = context.now.getTime() - RECENT_LOG_DAYS * 86_400_000;
+  const recentSessionIds = new Set(
+    logs.filter((log) => Date.parse(log.startedAt) > recentSince).map((log) => log.sessionId),
+  );
+  const fittingSessions = listSuggestibleSessions(context, preferences).filter(
+    (session) => getDisplayMinutes(session.durationSec) <= timeLimitMin,
+  );
+  const newSessions = fittingSessions.filter((session) => !recentSessionIds.has(session.id));
+
+  return (newSessions.length > 0 ? newSessions : fittingSessions)
+    .map((session) => ({
+      session,
+      durationRank: getDisplayMinutes(session.durationSec) > timeLimitMin / 2 ? 0 : 1,
+      preferenceRank: getPreferenceRank(session, preferences) ?? 0,
+      dailyRank: hashText(today + session.id),
+    }))
+    .sort(
+      (first, second) =>
+        first.durationRank - second.durationRank ||
+        first.preferenceRank - second.preferenceRank ||
+        first.dailyRank - second.dailyRank,
+    )
+    .slice(0, SUGGESTION_COUNT)
+    .map(({ session }) => session);
+}

@@ -1,0 +1,43 @@
+/** Health guidance shown to users. A clinician must review this copy before launch. */
+import type { SafetyPeriod, WarningSymptomsKind } from './safety';
+
+const GENERAL_SYMPTOMS = [
+  'Abdominal or chest pain',
+  'Dizziness',
+  'Headache',
+  'Breathlessness before any effort',
+  'Calf pain or swelling',
+  'Weakness that affects your balance',
+];
+
+const PREGNANCY_SYMPTOMS = [
+  'Bleeding',
+  'Fluid leaking',
+  'Regular, painful contractions',
+  ...GENERAL_SYMPTOMS,
+];
+
+const RECOVERY_SYMPTOMS = ['Heavy bleeding', 'Fever', 'A painful or opening wound'];
+
+export const WARNING_SYMPTOMS: Record<WarningSymptomsKind, readonly string[]> = {
+  pregnancy: PREGNANCY_SYMPTOMS,
+  postpartum: [...RECOVERY_SYMPTOMS, ...PREGNANCY_SYMPTOMS],
+  loss: [...RECOVERY_SYMPTOMS, 'Fluid leaking', ...GENERAL_SYMPTOMS],
+};
+
+export const IMPACT_GUIDANCE =
+  'Running and jumping wait until 12 weeks after the birth, and until you have no leaking, heaviness or pain.';
+
+export function getSafetyNotice(period: SafetyPeriod | null): { title: string; message: string } {
+  if (period === 'pregnancy') {
+    return {
+      title: 'Not made for pregnancy',
+      message: `This session isn’t adapted to pregnancy, so ask your midwife or doctor first. ${IMPACT_GUIDANCE}`,
+    };
+  }
+  const reason =
+    period === 'recovery'
+      ? 'Until your postnatal check, we suggest recovery sessions only.'
+      : 'In your first 12 weeks, we suggest low-impact postpartum sessions.';
+  return { title: 'It may be early for this one', message: `${reason} ${IMPACT_GUIDANCE}` };
+}
