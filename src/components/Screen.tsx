@@ -1,0 +1,49 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gradients } from '../theme';
+
+export interface ScreenProps {
+  children: ReactNode;
+  /** Fixed above the content: a ScreenHeader or a TabTitle. */
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard: usually PinnedActions. */
+  footer?: ReactNode;
+  /** Draws the content under the status bar, with `header` floating over it. */
+  isFullBleed?: boolean;
+}
+
+export function Screen({ children, header, footer, isFullBleed = false }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={gradients.background}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 0.6, y: 1 }}
+      style={styles.fill}
+    >
+      {/* Edge-to-edge Android does not resize the window, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[{ paddingTop: insets.top }, isFullBleed && styles.floatingHeader]}>
+          {header}
+        </View>
+        <View style={styles.fill}>{children}</View>
+        {footer}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  floatingHeader: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+});

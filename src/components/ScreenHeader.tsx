@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COMPACT_FONT_SCALE, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Replaces the title. */
+  center?: ReactNode;
+  /** Replaces the Back button; `null` removes it. */
+  left?: ReactNode;
+  right?: ReactNode;
+  /** Replaces `navigation.goBack`. */
+  onBack?: () => void;
+  isOverImage?: boolean;
+}
+
+export function ScreenHeader({
+  title,
+  center,
+  left,
+  right,
+  onBack,
+  isOverImage,
+}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  const backButton = (
+    <IconButton
+      icon="arrow-back"
+      label="Back"
+      variant={isOverImage ? 'overlay' : 'surface'}
+      onPress={onBack ?? navigation.goBack}
+    />
+  );
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{left === undefined ? backButton : left}</View>
+      <View style={styles.center}>
+        {center}
+        {title !== undefined && (
+          <AppText
+            variant="section"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.side, styles.right]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  side: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+  },
+  right: { justifyContent: 'flex-end' },
+  center: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { spacing } from '../theme';
+import { Screen, type ScreenProps } from './Screen';
+
+interface ScrollScreenProps extends Omit<ScreenProps, 'isFullBleed'> {
+  /** A HeroImage that scrolls with the content, under the status bar and the header. */
+  hero?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function ScrollScreen({
+  children,
+  header,
+  footer,
+  hero,
+  refreshControl,
+  contentStyle,
+  scrollRef,
+}: ScrollScreenProps) {
+  const bottomClearance = useBottomClearance();
+  return (
+    <Screen header={header} footer={footer} isFullBleed={Boolean(hero)}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.container,
+          { paddingBottom: footer ? spacing.lg : bottomClearance },
+        ]}
+      >
+        {hero}
+        <View style={[styles.content, contentStyle]}>{children}</View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+});

@@ -1,0 +1,149 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useVisibleDialog } from '../context/DialogContext';
+import { createMountRegistry, useMountOrder } from '../hooks/useMountOrder';
+import { colors, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { DialogHost } from './DialogHost';
+import { ToastHost } from './ToastHost';
+
+/** iOS ignores a presentation that starts in the same frame as a Modal's dismissal. */
+const MODAL_DISMISSAL_MS = 50;
+
+const sheetRegistry = createMountRegistry();
+
+interface SheetProps {
+  isVisible: boolean;
+  /** Called on a swipe, a backdrop tap or Android back. The sheet stays open until `isVisible` is false. */
+  onClose: () => void;
+  /** Called once the sheet has left the screen, when system UI can be presented. */
+  onDismissed?: () => void;
+  title?: string;
+  subtitle?: string;
+  children: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** Sheets are presented one at a time: a second one opens when the first has closed. */
+export function Sheet({ onDismissed, ...sheetProps }: SheetProps) {
+  const [isMounted, setIsMounted] = useState(false);
+  if (sheetProps.isVisible && !isMounted) setIsMounted(true);
+
+  function handleDismissed() {
+    setIsMounted(false);
+    onDismissed?.();
+  }
+
+  return isMounted ? <MountedSheet {...sheetProps} onDismissed={handleDismissed} /> : null;
+}
+
+function MountedSheet({
+  isVisible,
+  onClose,
+  onDismissed,
+  title,
+  subtitle,
+  children,
+  footer,
+}: SheetProps) {
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const [isPresented, setIsPresented] = useState(false);
+  const { isOldest } = useMountOrder(sheetRegistry);
+  const isMotionReduced = useReducedMotion();
+  const dialog = useVisibleDialog();
+
+  useEffect(() => {
+    if (isVisible && isOldest && !isPresented) sheetRef.current?.show();
+    if (!isVisible && isPresented) sheetRef.current?.hide();
+  }, [isVisible, isOldest, isPresented]);
+
+  const notifyDismissed = useEffectEvent(() => onDismissed?.());
+  useEffect(() => {
+    if (isVisible || isPresented) return;
+    const timer = setTimeout(() => notifyDismissed(), MODAL_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible, isPresented]);
+
+  // ActionSheet keeps the first `onRequestClose` it receives, so the current handler is read from a ref.
+  const closeHandlerRef = useRef(onClose);
+  useEffect(() => {
+    closeHandlerRef.current = dialog ? () => dialog.close(null) : onClose;
+  });
+
+  function handleCloseRequest() {
+    closeHandlerRef.current();
+    return false;
+  }
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      animated={!isMotionReduced}
+      drawUnderStatusBar={false}
+      overlayColor={colors.backgroundDeep}
+      defaultOverlayOpacity={0.7}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+      onBeforeShow={() => setIsPresented(true)}
+      onClose={() => setIsPresented(false)}
+      onRequestClose={handleCloseRequest}
+      ExtraOverlayComponent={
+        <>
+          <DialogHost />
+          <ToastHost />
+        </>
+      }
+    >
+      <View
+        aria-hidden={dialog !== null}
+        collapsable={false}
+        onAccessibilityEscape={handleCloseRequest}
+        style={styles.body}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {title ? (
+            <View style={styles.titles}>
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+              {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+            </View>
+          ) : null}
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.sheet,
+  },
+  handle: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.borderInput },
+  body: { flexShrink: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  titles: { gap: spacing.xxs },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useMediaUrl } from '../hooks/useMediaUrl';
+import { colors, durations, gradients, radii } from '../theme';
+import { illustrations, type IllustrationName } from '../theme/illustrations';
+
+export interface ImageSourceProps {
+  /** A root-relative URL on the API server. */
+  url?: string;
+  /** Bundled artwork: the image itself without `url`, otherwise its placeholder. */
+  illustration?: IllustrationName;
+}
+
+interface ThumbnailProps extends ImageSourceProps {
+  /** Darkens the lower part, for text on the image. */
+  hasScrim?: boolean;
+  isDimmed?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Thumbnail({
+  url,
+  illustration,
+  hasScrim,
+  isDimmed,
+  style,
+  children,
+}: ThumbnailProps) {
+  const getMediaUrl = useMediaUrl();
+  const bundledImage = illustration && illustrations[illustration];
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        source={url ? getMediaUrl(url) : bundledImage}
+        placeholder={url ? bundledImage : undefined}
+        placeholderContentFit="cover"
+        recyclingKey={url}
+        contentFit="cover"
+        cachePolicy="memory-disk"
+        transition={durations.fast}
+        accessibilityLabel=""
+        aria-hidden
+        style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
+      />
+      {hasScrim && (
+        <LinearGradient
+          colors={gradients.imageScrim}
+          locations={[0.3, 0.68, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.sm, backgroundColor: colors.surfacePressed, overflow: 'hidden' },
+  dimmed: { opacity: 0.45 },
+});
