@@ -129,6 +129,11 @@ class Session(CatalogueItem):
             ),
         ]
 
+    @property
+    def playable_chapters(self) -> "models.QuerySet[Chapter]":
+        """Leaves out chapters past the end, which a shorter replacement video can cause."""
+        return self.chapters.filter(start_sec__lt=self.duration_sec)
+
 
 class Chapter(models.Model):
     session = models.ForeignKey(Session, on_delete=models.CASCADE, related_name="chapters")
