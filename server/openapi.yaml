@@ -26,6 +26,75 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /comments/{id}:
+    delete:
+      operationId: deleteComment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /comments/{id}/hide:
+    post:
+      operationId: hideComment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /comments/{id}/report:
+    post:
+      operationId: reportComment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /health:
     get:
       operationId: getHealth
@@ -41,6 +110,194 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /photos:
+    get:
+      operationId: listPhotos
+      description: Lists the user's photos, latest date first.
+      tags:
+      - photos
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createPhoto
+      description: Stores a photo. A repeated id gets 200, and the id of a deleted
+        photo gets 410.
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /photos/{id}:
+    delete:
+      operationId: deletePhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /photos/{id}/image:
+    get:
+      operationId: getPhotoImage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - list
+          type: string
+          default: full
+          minLength: 1
+      tags:
+      - photos
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /sessions/{id}/comments:
+    get:
+      operationId: listComments
+      description: Returns the newest 30 comments, oldest first, without those of
+        blocked authors.
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: string
+        description: The previous `olderCursor`.
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sessions
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createComment
+      description: Posts a comment. A repeated `id` gets 200 and the comment that
+        it created.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
           description: ''
         default:
           description: An error
@@ -98,6 +355,110 @@ paths:
               schema:
                 $ref: '#/components/schemas/Playback'
           description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /sync:
+    post:
+      operationId: syncRecords
+      description: Stores up to 500 changes and returns the next page of records after
+        `cursor`.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /user-blocks:
+    get:
+      operationId: listUserBlocks
+      tags:
+      - user-blocks
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UserBlock'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createUserBlock
+      tags:
+      - user-blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserBlockRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserBlock'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserBlock'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /user-blocks/{userId}:
+    delete:
+      operationId: deleteUserBlock
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - user-blocks
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error
           content:
@@ -185,6 +546,131 @@ components:
       - cue
       - exerciseName
       - startSec
+    Comment:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+        isCoach:
+          type: boolean
+        text:
+          type: string
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/CommentStatus'
+        createdAt:
+          type: string
+          format: date-time
+        isReportedByMe:
+          type: boolean
+      required:
+      - authorId
+      - authorName
+      - createdAt
+      - id
+      - isCoach
+      - isReportedByMe
+      - sessionId
+      - status
+      - text
+    CommentPage:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        olderCursor:
+          type: string
+          nullable: true
+        commentCount:
+          type: integer
+      required:
+      - commentCount
+      - comments
+      - olderCursor
+    CommentRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 1000
+      required:
+      - text
+    CommentStatus:
+      enum:
+      - visible
+      - hidden
+      - deleted
+      type: string
+    DeliveryType:
+      enum:
+      - vaginal
+      - caesarean
+      type: string
+    Enrollment:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/EnrollmentStatus'
+      required:
+      - deletedAt
+      - id
+      - startedAt
+      - status
+      - updatedAt
+    EnrollmentStatus:
+      enum:
+      - active
+      - completed
+      - left
+      type: string
     Equipment:
       enum:
       - none
@@ -192,6 +678,33 @@ components:
       - dumbbells
       - band
       type: string
+    Favourite:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - deletedAt
+      - id
+      - updatedAt
     Health:
       type: object
       description: |-
@@ -204,6 +717,184 @@ components:
           type: string
       required:
       - status
+    Measurement:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        weightKg:
+          type: number
+          format: double
+          maximum: 300
+          minimum: 20
+          nullable: true
+        waistCm:
+          type: number
+          format: double
+          maximum: 250
+          minimum: 20
+          nullable: true
+        hipsCm:
+          type: number
+          format: double
+          maximum: 250
+          minimum: 20
+          nullable: true
+        chestCm:
+          type: number
+          format: double
+          maximum: 250
+          minimum: 20
+          nullable: true
+        thighCm:
+          type: number
+          format: double
+          maximum: 250
+          minimum: 20
+          nullable: true
+        armCm:
+          type: number
+          format: double
+          maximum: 250
+          minimum: 20
+          nullable: true
+      required:
+      - armCm
+      - chestCm
+      - date
+      - deletedAt
+      - hipsCm
+      - id
+      - thighCm
+      - updatedAt
+      - waistCm
+      - weightKg
+    Photo:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        pose:
+          $ref: '#/components/schemas/Pose'
+        imageUrl:
+          type: string
+          readOnly: true
+        listImageUrl:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+        height:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - date
+      - height
+      - id
+      - imageUrl
+      - listImageUrl
+      - pose
+      - width
+    PhotoUploadRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        pose:
+          $ref: '#/components/schemas/Pose'
+        image:
+          type: string
+          format: binary
+      required:
+      - date
+      - id
+      - image
+      - pose
+    PlanStatus:
+      enum:
+      - planned
+      - done
+      type: string
+    PlannedSession:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+        programId:
+          type: string
+          nullable: true
+        at:
+          type: string
+          format: date-time
+        reminderMin:
+          $ref: '#/components/schemas/ReminderMinutes'
+        status:
+          $ref: '#/components/schemas/PlanStatus'
+      required:
+      - at
+      - deletedAt
+      - id
+      - programId
+      - reminderMin
+      - sessionId
+      - status
+      - updatedAt
     Playback:
       type: object
       description: |-
@@ -221,6 +912,60 @@ components:
       required:
       - expiresAt
       - videoUrl
+    Pose:
+      enum:
+      - front
+      - side
+      - back
+      type: string
+    Profile:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+          maxLength: 30
+          minLength: 2
+        level:
+          $ref: '#/components/schemas/UserLevel'
+        weightKg:
+          type: number
+          format: double
+          maximum: 300
+          minimum: 20
+          nullable: true
+        units:
+          $ref: '#/components/schemas/Units'
+        preferredAudience:
+          $ref: '#/components/schemas/Audience'
+        hideBodyMetrics:
+          type: boolean
+      required:
+      - deletedAt
+      - displayName
+      - hideBodyMetrics
+      - id
+      - level
+      - preferredAudience
+      - units
+      - updatedAt
+      - weightKg
     Program:
       type: object
       description: Expects `entries` to be prefetched with the published sessions
@@ -287,6 +1032,45 @@ components:
       - pregnancy
       - postpartum
       type: string
+    RecordType:
+      enum:
+      - workoutLogs
+      - favourites
+      - sessionNotes
+      - enrollments
+      - plannedSessions
+      - measurements
+      - profiles
+      - stages
+      type: string
+    RejectedRecord:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        recordType:
+          $ref: '#/components/schemas/RecordType'
+        id:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - fieldErrors
+      - id
+      - recordType
+    ReminderMinutes:
+      enum:
+      - 0
+      - 15
+      - 60
+      type: integer
     Session:
       type: object
       description: |-
@@ -428,6 +1212,324 @@ components:
       - intermediate
       - advanced
       type: string
+    SessionNote:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+        text:
+          type: string
+          maxLength: 500
+      required:
+      - deletedAt
+      - id
+      - text
+      - updatedAt
+    Stage:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+          format: uuid
+        stage:
+          $ref: '#/components/schemas/StageName'
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        birthDate:
+          type: string
+          format: date
+          nullable: true
+        deliveryType:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryType'
+          nullable: true
+        medicalClearanceDate:
+          type: string
+          format: date
+          nullable: true
+        pregnancyEndedDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - birthDate
+      - deletedAt
+      - deliveryType
+      - dueDate
+      - id
+      - medicalClearanceDate
+      - pregnancyEndedDate
+      - stage
+      - updatedAt
+    StageName:
+      enum:
+      - pregnant
+      - postpartum
+      - general
+      type: string
+    SyncChanges:
+      type: object
+      properties:
+        workoutLogs:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/WorkoutLog'
+            - $ref: '#/components/schemas/Tombstone'
+        favourites:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/Favourite'
+            - $ref: '#/components/schemas/Tombstone'
+        sessionNotes:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/SessionNote'
+            - $ref: '#/components/schemas/Tombstone'
+        enrollments:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/Enrollment'
+            - $ref: '#/components/schemas/Tombstone'
+        plannedSessions:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/PlannedSession'
+            - $ref: '#/components/schemas/Tombstone'
+        measurements:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/Measurement'
+            - $ref: '#/components/schemas/Tombstone'
+        profiles:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/Profile'
+            - $ref: '#/components/schemas/Tombstone'
+        stages:
+          type: array
+          items:
+            oneOf:
+            - $ref: '#/components/schemas/Stage'
+            - $ref: '#/components/schemas/Tombstone'
+    SyncRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        cursor:
+          type: integer
+          minimum: 0
+        changes:
+          $ref: '#/components/schemas/SyncChanges'
+        syncEpoch:
+          type: string
+          nullable: true
+      required:
+      - changes
+      - cursor
+    SyncResponse:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        cursor:
+          type: integer
+        syncEpoch:
+          type: string
+        hasMore:
+          type: boolean
+        changes:
+          $ref: '#/components/schemas/SyncChanges'
+        rejectedRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedRecord'
+      required:
+      - changes
+      - cursor
+      - hasMore
+      - rejectedRecords
+      - syncEpoch
+    Tombstone:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        id:
+          type: string
+          maxLength: 36
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+      required:
+      - deletedAt
+      - id
+      - updatedAt
+    Units:
+      enum:
+      - metric
+      - imperial
+      type: string
+    UserBlock:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - displayName
+      - userId
+    UserBlockRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
+    UserLevel:
+      enum:
+      - beginner
+      - intermediate
+      - advanced
+      type: string
+    WorkoutLog:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          nullable: true
+          allOf:
+          - nullable: true
+            enum:
+            - null
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+        programId:
+          type: string
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+        activeSec:
+          type: integer
+          maximum: 86400
+          minimum: 60
+        isCompleted:
+          type: boolean
+        feeling:
+          type: integer
+          maximum: 5
+          minimum: 1
+          nullable: true
+        loadsKg:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        note:
+          type: string
+          maxLength: 500
+        rework:
+          type: string
+          maxLength: 200
+        calories:
+          type: integer
+          maximum: 200000
+          minimum: 0
+        isCaloriesEstimated:
+          type: boolean
+      required:
+      - activeSec
+      - calories
+      - deletedAt
+      - feeling
+      - id
+      - isCaloriesEstimated
+      - isCompleted
+      - loadsKg
+      - note
+      - programId
+      - rework
+      - sessionId
+      - startedAt
+      - updatedAt
   securitySchemes:
     accessToken:
       type: http

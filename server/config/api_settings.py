@@ -44,5 +44,14 @@ SPECTACULAR_SETTINGS = {
         "ProgramSchedule": "catalogue.choices.ProgramSchedule",
         "SessionLevel": "catalogue.choices.SessionLevel",
         # Synced records, comments and photos
+        "StageName": "training.choices.StageName",
+        "UserLevel": "training.choices.UserLevel",
+        "DeliveryType": "training.choices.DeliveryType",
+        "Units": "training.choices.Units",
+        "EnrollmentStatus": "training.choices.EnrollmentStatus",
+        "PlanStatus": "training.choices.PlanStatus",
+        "ReminderMinutes": "training.choices.ReminderMinutes",
+        "Pose": "progress.models.Pose",
+        "CommentStatus": "comments.models.CommentStatus",
     },
 }

@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from accounts.models import Role, User
 from billing.models import Entitlement
+from training.services import create_profile_records
 
 PASSWORD = "quiet fern morning"
 
@@ -19,6 +20,12 @@ class UserFactory(factory.django.DjangoModelFactory):
 
     email = factory.Sequence(lambda index: f"member{index}@example.com")
     password = factory.django.Password(PASSWORD)
+
+    @factory.post_generation
+    def profile_records(self, create, has_records, **fields):
+        """`profile_records__display_name="Ana"` sets a field; `profile_records=False` skips."""
+        if has_records is not False:
+            create_profile_records(user=self, **{"stage": "general", **fields})
 
     @factory.post_generation
     def is_entitled(self, create, is_entitled):
