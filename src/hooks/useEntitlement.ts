@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+
+import { requireAccount, useAccount, useRequiredAccount } from '../context/AuthContext';
+import { hasAccess } from '../domain/access';
+import type { Entitlement } from '../domain/models';
+import { fetchEntitlement } from '../services/api/billingApi';
+import { ENTITLEMENT } from '../services/billing/billing';
+import { useCachedResource, type CachedResource } from './useCachedResource';
+import { useDocumentQuery } from './useDocuments';
+import { useNow } from './useNow';
+
+/** `data` is undefined for a visitor. */
+export function useEntitlementQuery(): CachedResource<Entitlement> {
+  const account = useAccount();
+  return useCachedResource({
+    collection: ENTITLEMENT,
+    staleTimeMs: 60_000,
+    fetchDocument: () => fetchEntitlement(requireAccount(account).client),
+  });
+}
+
+/** False for a visitor and a lapsed member. Makes no request, so list rows may call it. */
+export function useHasAccess(): boolean {
+  return hasAccess(useDocumentQuery(ENTITLEMENT).data);
+}
+
+/** Mounted once: stores live changes, and asks the server again once access is due to end. */
+export function useEntitlementUpdates(): void {
+  const { billing, documents } = useRequiredAccount();
+  const { data: entitlement, refresh } = useEntitlementQuery();
+  const now = useNow();
+  const accessEndsAt = hasAccess(entitlement) ? entitlement?.accessEndsAt : null;
+
+  useEffect(
+    () => billing.addEntitlementListener((changed) => void documents.put(ENTITLEMENT, changed)),
+    [billing, documents],
+  );
+
+  useEffect(() => {
+    if (accessEndsAt && new Date(accessEndsAt) <= now) void refresh();
+  }, [accessEndsAt, now, refresh]);
+}

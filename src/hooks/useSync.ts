@@ -1,0 +1,77 @@
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+
+import { requireAccount, useAccount, useRequiredAccount } from '../context/AuthContext';
+import type { RecordRejection } from '../domain/records';
+import type { Account } from '../services/account/account';
+import { LOCAL_QUERY_OPTIONS, restartQueries } from './localQueries';
+import { useLiveEvents } from './useLiveEvents';
+
+const SYNC_KEY = ['sync'];
+const QUEUE_SUMMARY_KEY = ['syncQueueSummary'];
+const NO_REJECTIONS: RecordRejection[] = [];
+
+/** Sync runs as a query, for react-query's backoff and its foreground and reconnection triggers. */
+function getSyncOptions(account: Account | null) {
+  return queryOptions({
+    queryKey: SYNC_KEY,
+    async queryFn() {
+      await requireAccount(account).sync.synchronize();
+      return null;
+    },
+    networkMode: 'online',
+    retry: true,
+  });
+}
+
+export interface SyncStatus {
+  queuedCount: number;
+  rejections: RecordRejection[];
+  /** The failure that is being retried with backoff. */
+  failure: Error | null;
+  retry(): void;
+}
+
+function useRestartSync(): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(() => void restartQueries(queryClient, SYNC_KEY), [queryClient]);
+}
+
+export function useSyncStatus(): SyncStatus {
+  const account = useAccount();
+  const { failureReason } = useQuery({ ...getSyncOptions(account), enabled: false });
+  const { data: summary } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: QUEUE_SUMMARY_KEY,
+    queryFn: () => requireAccount(account).sync.getQueueSummary(),
+    enabled: account !== null,
+  });
+  return {
+    queuedCount: summary?.queuedCount ?? 0,
+    rejections: summary?.rejections ?? NO_REJECTIONS,
+    failure: failureReason,
+    retry: useRestartSync(),
+  };
+}
+
+/** Mounted once: syncs on start, on foreground, on reconnection, after a write and on a live event. */
+export function useAutomaticSync(): void {
+  const account = useRequiredAccount();
+  const queryClient = useQueryClient();
+  const restartSync = useRestartSync();
+  useQuery({ ...getSyncOptions(account), notifyOnChangeProps: [] });
+
+  useEffect(
+    () =>
+      account.records.subscribe(({ source }) => {
+        void restartQueries(queryClient, QUEUE_SUMMARY_KEY);
+        if (source === 'local') restartSync();
+      }),
+    [account, queryClient, restartSync],
+  );
+
+  useLiveEvents(async (event) => {
+    const isBehind = event.type === 'dataChanged' && event.cursor > (await account.sync.getCursor());
+    if (isBehind || event.type === 'ready') restartSync();
+  });
+}

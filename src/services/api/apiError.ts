@@ -1,0 +1,46 @@
+import { isAxiosError } from 'axios';
+
+import type { FieldErrors } from '../../domain/records';
+import type { components } from './schema';
+
+const UNREACHABLE_MESSAGE = "We can't reach Fernwell. Check your connection and try again.";
+const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
+
+/** A failed request. `message` is fit to show to the user. */
+export class ApiError extends Error {
+  constructor(
+    message: string,
+    /** The HTTP status, or null when no reply arrived. */
+    readonly status: number | null,
+    readonly code: string,
+    readonly fieldErrors: FieldErrors = {},
+  ) {
+    super(message);
+    this.name = 'ApiError';
+  }
+
+  /** True when the same request may succeed later. */
+  get isTransient(): boolean {
+    return this.status === null || this.status === 429 || this.status >= 500;
+  }
+}
+
+export function convertRequestError(error: unknown): unknown {
+  if (!isAxiosError<Partial<components['schemas']['ApiErrorBody']> | null>(error)) return error;
+  if (!error.response) return new ApiError(UNREACHABLE_MESSAGE, null, 'unreachable');
+  const { status, data } = error.response;
+  return new ApiError(
+    data?.message ?? UNEXPECTED_MESSAGE,
+    status,
+    data?.code ?? 'unexpected_reply',
+    data?.fieldErrors,
+  );
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
+}

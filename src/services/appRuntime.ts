@@ -1,0 +1,23 @@
+import type { AxiosInstance } from 'axios';
+
+import { loadAuthManager, type AuthManager } from './account/authManager';
+import { createHttpClient } from './api/httpClient';
+import type { AppServices } from './appServices';
+import { openDatabase } from './database/database';
+import { createDocumentStore, type DocumentStore } from './database/documentStore';
+import { DEVICE_MIGRATIONS } from './database/migrations';
+
+/** The injected services, and the objects built on them that live as long as the app. */
+export interface AppRuntime extends AppServices {
+  publicClient: AxiosInstance;
+  deviceDocuments: DocumentStore;
+  auth: AuthManager;
+}
+
+export async function loadAppRuntime(services: AppServices): Promise<AppRuntime> {
+  const publicClient = createHttpClient(services.apiUrl, services.network.httpAdapter);
+  const database = await openDatabase(services.sqlDriver, 'device.db', DEVICE_MIGRATIONS);
+  const deviceDocuments = createDocumentStore(database);
+  const auth = await loadAuthManager(services, publicClient, deviceDocuments);
+  return { ...services, publicClient, deviceDocuments, auth };
+}
