@@ -30,6 +30,17 @@ module.exports = defineConfig([
     },
   },
   {
+    // These files load modules lazily, as React Navigation's getComponent and jest.mock require.
+    files: [
+      'src/**/routes.ts',
+      'src/navigation/TabNavigator.tsx',
+      'dev/devServices.ts',
+      'test/**',
+      '**/*.test.{ts,tsx}',
+    ],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*', '@expo*'] }],

@@ -71,7 +71,8 @@ export function useAutomaticSync(): void {
   );
 
   useLiveEvents(async (event) => {
-    const isBehind = event.type === 'dataChanged' && event.cursor > (await account.sync.getCursor());
+    const isBehind =
+      event.type === 'dataChanged' && event.cursor > (await account.sync.getCursor());
     if (isBehind || event.type === 'ready') restartSync();
   });
 }

@@ -1,0 +1,5 @@
+import type { DevServices } from '../devServices';
+
+export function BillingSection(_props: { services: DevServices }) {
+  return null;
+}

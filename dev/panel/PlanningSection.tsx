@@ -1,0 +1,5 @@
+import type { DevServices } from '../devServices';
+
+export function PlanningSection(_props: { services: DevServices }) {
+  return null;
+}

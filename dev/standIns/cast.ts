@@ -1,0 +1,5 @@
+import type { Cast } from '../../src/services/device/cast';
+
+export function createCastStandIn(): Cast {
+  return {};
+}

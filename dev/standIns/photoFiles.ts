@@ -1,0 +1,5 @@
+import type { PhotoFiles } from '../../src/services/device/photoFiles';
+
+export function createPhotoFilesStandIn(): PhotoFiles {
+  return {};
+}

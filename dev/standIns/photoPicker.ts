@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../../src/services/device/photoPicker';
+
+export function createPhotoPickerStandIn(): PhotoPicker {
+  return {};
+}

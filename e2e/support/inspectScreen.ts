@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const PHONE_SIZES = [
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+  { width: 390, height: 844 },
+];
+
+/** Saves the screen at each phone size when SCREENSHOT_DIRECTORY is set; otherwise runs axe on it. */
+export async function inspectScreen(page: Page, name: string): Promise<void> {
+  const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
+  if (outputDirectory) await captureScreenshots(page, `${outputDirectory}/${name}`);
+  else await checkAccessibility(page, name);
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+  expect.soft(findings, `serious axe findings on "${name}"`).toEqual([]);
+}
+
+async function captureScreenshots(page: Page, pathPrefix: string) {
+  const initialSize = page.viewportSize() ?? { width: 390, height: 844 };
+  const isLandscape = initialSize.width > initialSize.height;
+  for (const { width, height } of PHONE_SIZES) {
+    await page.setViewportSize(isLandscape ? { width: height, height: width } : { width, height });
+    await waitForStableFrame(page);
+    await page.screenshot({
+      path: `${pathPrefix}-${width}.png`,
+      style: '[aria-label="Open dev panel"] { display: none }',
+    });
+  }
+  await page.setViewportSize(initialSize);
+}
+
+/** Waits, for 3 s at most, until images have loaded and the DOM is unchanged for 12 frames. */
+function waitForStableFrame(page: Page) {
+  return page.evaluate(async () => {
+    const deadline = performance.now() + 3_000;
+    let previousHtml = '';
+    let stableFrameCount = 0;
+    while (stableFrameCount < 12 && performance.now() < deadline) {
+      await new Promise(requestAnimationFrame);
+      const html = document.body.innerHTML;
+      const isStable =
+        html === previousHtml && [...document.images].every((image) => image.complete);
+      stableFrameCount = isStable ? stableFrameCount + 1 : 0;
+      previousHtml = html;
+    }
+  });
+}

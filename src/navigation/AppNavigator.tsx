@@ -1,0 +1,68 @@
+import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import { useAuthState } from '../context/AuthContext';
+import { useConnectivityReporting } from '../hooks/useConnectivity';
+import { useDocumentInvalidation } from '../hooks/useDocuments';
+import { useRecordInvalidation } from '../hooks/useRecords';
+import type { AuthState } from '../services/account/authManager';
+import { colors } from '../theme';
+import { AccountEffects } from './AccountEffects';
+import { linking } from './linking';
+import { routes, type ScreenParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
+};
+
+// At launch the stack comes from the link that opened the app, if there is one.
+const INITIAL_STATES: Record<AuthState['cause'], InitialState | undefined> = {
+  launch: undefined,
+  signed_in: { routes: [{ name: 'Tabs' }] },
+  signed_in_without_access: { routes: [{ name: 'Tabs' }, { name: 'Paywall' }] },
+  signed_out: { routes: [{ name: 'Welcome' }] },
+  session_expired: { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] },
+  account_deleted: { routes: [{ name: 'Welcome' }] },
+};
+
+const ROUTE_NAMES = Object.keys(routes) as (keyof ScreenParams)[];
+
+export function AppNavigator() {
+  const { account, cause } = useAuthState();
+  useConnectivityReporting();
+  useDocumentInvalidation();
+  useRecordInvalidation();
+
+  const deniedAccess = account ? 'visitor' : 'member';
+  return (
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      linking={linking}
+      initialState={INITIAL_STATES[cause]}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator
+        initialRouteName={account ? 'Tabs' : 'Welcome'}
+        screenOptions={{ headerShown: false }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {ROUTE_NAMES.filter((name) => routes[name].access !== deniedAccess).map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={routes[name].getComponent}
+            options={routes[name].options}
+          />
+        ))}
+      </Stack.Navigator>
+      {account && <AccountEffects />}
+    </NavigationContainer>
+  );
+}

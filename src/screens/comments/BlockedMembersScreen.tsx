@@ -1,0 +1,3 @@
+export function BlockedMembersScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HealthInformationScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StageScreen() {
+  return null;
+}

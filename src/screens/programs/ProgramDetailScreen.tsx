@@ -1,0 +1,3 @@
+export function ProgramDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProgramsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MeasurementFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WorkoutLogScreen() {
+  return null;
+}

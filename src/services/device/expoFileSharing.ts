@@ -1,0 +1,3 @@
+import type { FileSharing } from './fileSharing';
+
+export const expoFileSharing: FileSharing = {};

@@ -1,0 +1,3 @@
+import type { PhotoFiles } from './photoFiles';
+
+export const expoPhotoFiles: PhotoFiles = {};

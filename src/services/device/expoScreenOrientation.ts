@@ -1,0 +1,3 @@
+import type { ScreenOrientation } from './screenOrientation';
+
+export const expoScreenOrientation: ScreenOrientation = {};

@@ -1,0 +1,3 @@
+import type { AppServices } from '../appServices';
+
+export async function erasePhotoFiles(_services: AppServices, _userId: string): Promise<void> {}

@@ -1,0 +1,7 @@
+import type { AppServices } from '../appServices';
+import type { DocumentStore } from '../database/documentStore';
+
+export async function removeCalendarEvents(
+  _services: AppServices,
+  _documents: DocumentStore,
+): Promise<void> {}

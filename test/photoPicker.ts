@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../src/services/device/photoPicker';
+
+export function createTestPhotoPicker(): PhotoPicker {
+  return {};
+}
