@@ -9,7 +9,17 @@ const sharedConfig = {
 module.exports = {
   testTimeout: 30_000,
   projects: [
-    { ...sharedConfig, preset: 'jest-expo/ios', testMatch: ['**/*.test.{ts,tsx}'] },
-    { ...sharedConfig, preset: 'jest-expo/android', testMatch: ['**/*.test.tsx'] },
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.{ts,tsx}'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.test.tsx'],
+    },
   ],
 };

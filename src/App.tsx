@@ -1,11 +1,12 @@
 import { useFonts } from 'expo-font';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DialogBackground } from './components/DialogBackground';
 import { DialogHost } from './components/DialogHost';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
@@ -34,9 +35,11 @@ export function App({ services }: AppProps) {
           <RuntimeProvider services={services}>
             <ToastProvider>
               <DialogProvider>
-                <AuthProvider>
-                  <AppNavigator />
-                </AuthProvider>
+                <DialogBackground>
+                  <AuthProvider>
+                    <AppNavigator />
+                  </AuthProvider>
+                </DialogBackground>
                 <DialogHost />
                 <ToastHost />
               </DialogProvider>
@@ -55,7 +58,10 @@ function RuntimeProvider({ services, children }: PropsWithChildren<AppProps>) {
   const [loadError, setLoadError] = useState<unknown>(null);
 
   useEffect(() => {
-    loadAppRuntime(services).then(setRuntime, setLoadError);
+    loadAppRuntime(services).then(setRuntime, (error) => {
+      hideSplashScreen();
+      setLoadError(error);
+    });
   }, [services]);
 
   if (loadError) throw loadError;

@@ -1,0 +1,22 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useAccount } from '../context/AuthContext';
+import { useToast } from '../context/ToastContext';
+import { getErrorMessage } from '../services/api/apiError';
+
+/** Returns a function that syncs and refreshes every mounted resource, with a toast on failure. */
+export function useRefreshAll(): () => Promise<void> {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const { showToast } = useToast();
+  return async () => {
+    try {
+      await Promise.all([
+        account?.sync.synchronize(),
+        queryClient.invalidateQueries({ queryKey: ['refresh'] }, { throwOnError: true }),
+      ]);
+    } catch (error) {
+      showToast({ kind: 'error', message: getErrorMessage(error) });
+    }
+  };
+}
