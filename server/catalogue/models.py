@@ -24,6 +24,7 @@ ID_LENGTH = 8
 ID_ALPHABET = "abcdefghijkmnpqrstuvwxyz"
 MIN_DURATION_SEC = 5 * 60
 MAX_DURATION_SEC = 40 * 60
+MAX_TITLE_LENGTH = 80
 MIN_MET = 1
 MAX_MET = 15
 MAX_PROGRAM_WEEK = 52
@@ -58,7 +59,7 @@ class CatalogueItem(models.Model):
     id = models.CharField(
         primary_key=True, max_length=ID_LENGTH, default=generate_id, editable=False
     )
-    title = models.CharField(max_length=80)
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
     description = models.TextField(max_length=1000, blank=True)
     audience = models.CharField(max_length=16, choices=Audience.choices, default=Audience.MOTHERS)
     # Names the two files that catalogue.thumbnails stores.
@@ -168,7 +169,13 @@ class Program(CatalogueItem):
             models.CheckConstraint(
                 name="program_is_draft_or_complete",
                 condition=Q(status=PublicationStatus.DRAFT) | ~Q(thumbnail_key=""),
-            )
+            ),
+            # A spreadsheet names a program by its title.
+            models.UniqueConstraint(
+                Lower("title"),
+                name="program_title_is_unique",
+                violation_error_message="There is already a program with this title.",
+            ),
         ]
 
 

@@ -18,6 +18,7 @@ from catalogue.choices import PublicationStatus
 from catalogue.models import Session
 from catalogue.serializers import CatalogueSerializer, PlaybackSerializer, SessionDetailSerializer
 from catalogue.snapshot import get_current_snapshot
+from comments.queries import count_visible_comments
 from core.files import send_private_file
 from core.views import PublicAPIView, handle_not_found
 
@@ -54,7 +55,7 @@ class SessionDetailView(PublicAPIView):
     def get(self, request: Request, session_id: str) -> Response:
         sessions = Session.objects.exclude(status=PublicationStatus.DRAFT).select_related("coach")
         session = get_object_or_404(sessions, id=session_id)
-        context = {"comment_count": 0}
+        context = {"comment_count": count_visible_comments(session.id)}
         return Response(SessionDetailSerializer(session, context=context).data)
 
 

@@ -158,11 +158,21 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout"
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Below the total worker concurrency, so that mail never waits for a video.
+MAX_CONCURRENT_TRANSCODES = env.int("MAX_CONCURRENT_TRANSCODES", default=1)
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     # Accounts and billing
     #
     # Catalogue
-    #
+    "transcode_next_upload": {
+        "task": "catalogue.tasks.transcode_next_upload",
+        "schedule": timedelta(seconds=30),
+        "options": {"expires": 30},
+    },
+    "delete_unused_videos": {
+        "task": "catalogue.tasks.delete_unused_videos",
+        "schedule": timedelta(hours=1),
+    },
     # Synced records, comments and photos
 }
 
