@@ -7,7 +7,7 @@ from itertools import cycle, pairwise, zip_longest
 from typing import TypeVar
 
 from django.utils import timezone
-from django.utils.text import get_text_list
+from django.utils.text import get_text_list, slugify
 
 from catalogue.choices import PublicationStatus
 from catalogue.models import ID_ALPHABET, ID_LENGTH, Chapter, Coach, Session
@@ -63,6 +63,7 @@ def build_session(series: Series, index: int) -> Session:
     return Session(
         id=derive_id(title),
         title=title,
+        file_name=f"{slugify(title)}.mp4",
         description=f"{summary} With {exercise_list}." if len(series.exercises) > 1 else summary,
         audience=series.audience,
         level=series.level,
