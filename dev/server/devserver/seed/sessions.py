@@ -19,6 +19,8 @@ Item = TypeVar("Item")
 MIN_CHAPTER_COUNT = 4
 MAX_CHAPTER_COUNT = 16
 CHAPTERS_PER_MINUTE = 0.6
+# Chapters are optional, so one sample shows the app without them.
+TITLE_WITHOUT_CHAPTERS = "Just breathe"
 
 
 def create_sessions(thumbnail_keys: dict[str, str]) -> dict[str, list[Session]]:
@@ -44,7 +46,9 @@ def create_sessions(thumbnail_keys: dict[str, str]) -> dict[str, list[Session]]:
         session.created_at = now - timedelta(days=1, hours=index * 12)
     Coach.objects.bulk_create(coaches.values())
     Session.objects.bulk_create(sessions)
-    Chapter.objects.bulk_create(chapters)
+    Chapter.objects.bulk_create(
+        chapter for chapter in chapters if chapter.session.title != TITLE_WITHOUT_CHAPTERS
+    )
     return sessions_by_series
 
 
