@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from billing import views
+
+urlpatterns = [
+    path("billing/offer", views.OfferView.as_view()),
+    path("billing/entitlement", views.EntitlementView.as_view()),
+    path("billing/trial", views.TrialView.as_view()),
+    path("billing/events", views.BillingEventView.as_view()),
+]

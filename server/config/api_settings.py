@@ -36,6 +36,7 @@ SPECTACULAR_SETTINGS = {
         "Role": "accounts.models.Role",
         "EntitlementStatus": "billing.models.EntitlementStatus",
         "BillingEventType": "billing.models.BillingEventType",
+        "BillingPeriod": ["month"],
         # Catalogue
         "Activity": "catalogue.choices.Activity",
         "Audience": "catalogue.choices.Audience",

@@ -1,4 +1,19 @@
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+http_application = get_asgi_application()
+
+# These imports need the app registry, which get_asgi_application() has loaded.
+from channels.security.websocket import WebsocketDenier  # noqa: E402
+
+from accounts.consumers import LiveEventConsumer  # noqa: E402
+
+websocket_routes = [
+    path("ws", LiveEventConsumer.as_asgi()),
+    re_path("", WebsocketDenier.as_asgi()),
+]
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter(websocket_routes)}
+)

@@ -161,8 +161,14 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # Below the total worker concurrency, so that mail never waits for a video.
 MAX_CONCURRENT_TRANSCODES = env.int("MAX_CONCURRENT_TRANSCODES", default=1)
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
-    # Accounts and billing
-    #
+    "queue-trial-reminders": {
+        "task": "billing.tasks.queue_trial_reminders",
+        "schedule": timedelta(minutes=15),
+    },
+    "purge-expired-records": {
+        "task": "accounts.tasks.purge_expired_records",
+        "schedule": timedelta(hours=1),
+    },
     # Catalogue
     "transcode_next_upload": {
         "task": "catalogue.tasks.transcode_next_upload",
@@ -187,6 +193,27 @@ EMAIL_HOST_PASSWORD = _email_settings["EMAIL_HOST_PASSWORD"]
 EMAIL_USE_TLS = _email_settings.get("EMAIL_USE_TLS", False)
 EMAIL_USE_SSL = _email_settings.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 20
+
+# Logs
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "default": {
+            "class": "core.log_formatter.RedactingFormatter",
+            "format": "%(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    "loggers": {
+        "accounts": {"level": "INFO"},
+        "django": {"handlers": [], "level": "WARNING"},
+        # nginx's access log has the 4xx responses.
+        "django.request": {"level": "ERROR"},
+    },
+}
 
 # Operator
 

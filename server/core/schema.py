@@ -17,3 +17,17 @@ class ApiSchema(AutoSchema):
                 "content": {"application/json": {"schema": error_component.ref}},
             }
         return operation
+
+
+class DeleteWithBodySchema(ApiSchema):
+    """Documents the JSON body of a DELETE operation, which drf-spectacular leaves out."""
+
+    def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
+        operation = super().get_operation(*args, **kwargs)
+        if operation is not None and self.method == "DELETE":
+            component = self.resolve_serializer(self.get_request_serializer(), "request")
+            operation["requestBody"] = {
+                "required": True,
+                "content": {"application/json": {"schema": component.ref}},
+            }
+        return operation

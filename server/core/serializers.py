@@ -8,6 +8,7 @@ from typing import Any, TypeVar
 import inflection
 from django.db.models import Model
 from rest_framework import serializers
+from rest_framework.request import Request
 
 ModelType = TypeVar("ModelType", bound=Model)
 
@@ -48,3 +49,12 @@ class ApiErrorBodySerializer(CamelCaseSerializer):
     field_errors = serializers.DictField(
         child=serializers.ListField(child=serializers.CharField()), required=False
     )
+
+
+def validate_request_body(
+    serializer_class: type[CamelCaseSerializer], request: Request
+) -> dict[str, Any]:
+    """Returns the body's validated data, with snake_case keys, or raises ValidationError."""
+    serializer = serializer_class(data=request.data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

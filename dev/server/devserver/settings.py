@@ -34,11 +34,16 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "devserver"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 ROOT_URLCONF = "devserver.urls"
 
+if os.environ["EMAIL_URL"] == "consolemail://":
+    EMAIL_BACKEND = "devserver.mail.EmailBackend"
+
 SECURE_PROXY_SSL_HEADER = None
 SECURE_SSL_REDIRECT = False
 SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False
+
+LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
 
 # The browser preview has another origin than the API.
 CORS_ALLOW_ALL_ORIGINS = True

@@ -5,10 +5,13 @@ from django.views.decorators.cache import cache_control
 from django.views.static import serve as serve_file
 
 from config.urls import handler400, handler404, handler500
+from devserver.views import FakeBillingEventView, MailboxView
 
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
+    path("dev/billing/events", FakeBillingEventView.as_view()),
+    path("dev/mail", MailboxView.as_view()),
     # nginx serves these two prefixes in production.
     path(
         "media/<path:path>",
