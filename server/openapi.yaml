@@ -3,6 +3,258 @@ info:
   title: Fernwell API
   version: 1.0.0
 paths:
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: Mails a six-digit code. The reply is the same whether or not the
+        account exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '202':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      description: Sets the new password, signs every other phone out and signs this
+        one in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResponse'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      description: 'Safe to repeat: a refresh token stays valid until its successor
+        is used.'
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/signin:
+    post:
+      operationId: signIn
+      description: A view for anyone. It ignores the Authorization header, so a stale
+        token causes no 401.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResponse'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: A view for anyone. It ignores the Authorization header, so a stale
+        token causes no 401.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /auth/signup:
+    post:
+      operationId: signUp
+      description: A view for anyone. It ignores the Authorization header, so a stale
+        token causes no 401.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthResponse'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /billing/entitlement:
+    get:
+      operationId: getEntitlement
+      tags:
+      - billing
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /billing/events:
+    post:
+      operationId: recordBillingEvent
+      description: Applies a store's notification. A repeated or older event changes
+        nothing.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillingEventRequest'
+        required: true
+      security:
+      - billingEventsSecret: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /billing/offer:
+    get:
+      operationId: getOffer
+      description: A view for anyone. It ignores the Authorization header, so a stale
+        token causes no 401.
+      tags:
+      - billing
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Offer'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /billing/trial:
+    post:
+      operationId: startTrial
+      description: Starts the trial. Safe to repeat while she has access; 409 once
+        it has expired.
+      tags:
+      - billing
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /catalogue:
     get:
       operationId: getCatalogue
@@ -110,6 +362,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: deleteMe
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+  /me/export:
+    get:
+      operationId: exportMyData
+      description: Streams everything that the user has stored, photos included, as
+        a ZIP archive.
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: An error
@@ -467,6 +783,21 @@ paths:
                 $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
+    AccountDeletionRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        password:
+          type: string
+          maxLength: 128
+        deleteComments:
+          type: boolean
+      required:
+      - password
     Activity:
       enum:
       - cardio
@@ -508,6 +839,67 @@ components:
       - mothers
       - fathers
       - children
+      type: string
+    AuthResponse:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+      required:
+      - accessToken
+      - entitlement
+      - refreshToken
+      - user
+    BillingEventRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        eventId:
+          type: string
+          maxLength: 200
+        userId:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/BillingEventType'
+        occurredAt:
+          type: string
+          format: date-time
+        periodEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - eventId
+      - occurredAt
+      - type
+      - userId
+    BillingEventType:
+      enum:
+      - purchased
+      - renewed
+      - billing_issue
+      - cancelled
+      - expired
+      type: string
+    BillingPeriod:
+      enum:
+      - month
       type: string
     Catalogue:
       type: object
@@ -671,6 +1063,51 @@ components:
       - completed
       - left
       type: string
+    Entitlement:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        status:
+          $ref: '#/components/schemas/EntitlementStatus'
+        trialEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        periodEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        accessEndsAt:
+          type: string
+          format: date-time
+          nullable: true
+        isCancelled:
+          type: boolean
+        isTrialAvailable:
+          type: boolean
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - accessEndsAt
+      - isCancelled
+      - isTrialAvailable
+      - periodEndsAt
+      - status
+      - trialEndsAt
+      - updatedAt
+    EntitlementStatus:
+      enum:
+      - none
+      - trial
+      - active
+      - grace
+      - expired
+      type: string
     Equipment:
       enum:
       - none
@@ -787,6 +1224,76 @@ components:
       - updatedAt
       - waistCm
       - weightKg
+    Offer:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        price:
+          type: number
+          format: double
+        currency:
+          type: string
+        period:
+          $ref: '#/components/schemas/BillingPeriod'
+        trialDays:
+          type: integer
+        supportEmail:
+          type: string
+          format: email
+        termsUrl:
+          type: string
+          format: uri
+        privacyUrl:
+          type: string
+          format: uri
+      required:
+      - currency
+      - period
+      - price
+      - privacyUrl
+      - supportEmail
+      - termsUrl
+      - trialDays
+    PasswordResetConfirmRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+        password:
+          type: string
+          maxLength: 128
+          minLength: 8
+      required:
+      - code
+      - email
+      - password
+    PasswordResetRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
     Photo:
       type: object
       description: |-
@@ -1043,6 +1550,19 @@ components:
       - profiles
       - stages
       type: string
+    RefreshTokenRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 2000
+      required:
+      - refreshToken
     RejectedRecord:
       type: object
       description: |-
@@ -1071,6 +1591,11 @@ components:
       - 15
       - 60
       type: integer
+    Role:
+      enum:
+      - member
+      - coach
+      type: string
     Session:
       type: object
       description: |-
@@ -1239,6 +1764,72 @@ components:
       - id
       - text
       - updatedAt
+    SignInRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        password:
+          type: string
+          maxLength: 128
+      required:
+      - email
+      - password
+    SignUpRequest:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        password:
+          type: string
+          maxLength: 128
+          minLength: 8
+        stage:
+          $ref: '#/components/schemas/StageName'
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        birthDate:
+          type: string
+          format: date
+          nullable: true
+        deliveryType:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryType'
+          nullable: true
+        level:
+          $ref: '#/components/schemas/UserLevel'
+        preferredAudience:
+          $ref: '#/components/schemas/Audience'
+        displayName:
+          oneOf:
+          - type: string
+            maxLength: 30
+            minLength: 2
+          - type: string
+            maxLength: 0
+        healthDataConsent:
+          type: boolean
+      required:
+      - email
+      - healthDataConsent
+      - password
+      - stage
     Stage:
       type: object
       description: |-
@@ -1393,6 +1984,21 @@ components:
       - hasMore
       - rejectedRecords
       - syncEpoch
+    TokenPair:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
     Tombstone:
       type: object
       description: |-
@@ -1419,6 +2025,36 @@ components:
       - metric
       - imperial
       type: string
+    User:
+      type: object
+      description: |-
+        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
+
+        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
+        Keys inside a field's value, such as those of a DictField, are never changed.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        role:
+          $ref: '#/components/schemas/Role'
+        createdAt:
+          type: string
+          format: date-time
+        profile:
+          $ref: '#/components/schemas/Profile'
+        stage:
+          $ref: '#/components/schemas/Stage'
+      required:
+      - createdAt
+      - email
+      - id
+      - profile
+      - role
+      - stage
     UserBlock:
       type: object
       description: |-
@@ -1535,3 +2171,6 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    billingEventsSecret:
+      type: http
+      scheme: bearer

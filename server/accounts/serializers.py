@@ -10,12 +10,13 @@ from billing.serializers import EntitlementSerializer
 from catalogue.choices import Audience
 from core.serializers import CamelCaseSerializer
 from training.choices import DeliveryType, StageName, UserLevel
+from training.models import DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH
 from training.serializers import ProfileSerializer, StageSerializer
 from training.stage_rules import get_stage_errors
 
 MAX_TOKEN_LENGTH = 2000
 CONSENT_MESSAGE = "We need your consent to store your dates, workouts, measurements and photos."
-DISPLAY_NAME_MESSAGE = "Use 2 to 30 characters."
+DISPLAY_NAME_MESSAGE = f"Use {DISPLAY_NAME_MIN_LENGTH} to {DISPLAY_NAME_MAX_LENGTH} characters."
 
 
 class UserSerializer(CamelCaseSerializer):
@@ -49,8 +50,8 @@ class SignUpRequestSerializer(CamelCaseSerializer):
     display_name = serializers.CharField(
         required=False,
         allow_blank=True,
-        min_length=2,
-        max_length=30,
+        min_length=DISPLAY_NAME_MIN_LENGTH,
+        max_length=DISPLAY_NAME_MAX_LENGTH,
         error_messages={"min_length": DISPLAY_NAME_MESSAGE, "max_length": DISPLAY_NAME_MESSAGE},
     )
     health_data_consent = serializers.BooleanField(error_messages={"required": CONSENT_MESSAGE})

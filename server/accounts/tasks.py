@@ -41,6 +41,8 @@ def purge_expired_records() -> None:
     PasswordResetCode.objects.filter(expires_at__lte=now).delete()
     RateLimitCounter.objects.filter(window_ends_at__lte=now).delete()
     call_command("clearsessions")
-    recent_deletions = DeletedAccount.objects.filter(deleted_at__gt=now - FILE_DELETION_RETRY_PERIOD)
+    recent_deletions = DeletedAccount.objects.filter(
+        deleted_at__gt=now - FILE_DELETION_RETRY_PERIOD
+    )
     for user_id in recent_deletions.values_list("id", flat=True):
         delete_user_photo_files(user_id=user_id)

@@ -27,7 +27,7 @@ class RedactingFormatter(logging.Formatter):
         request = getattr(record, "request", None)
         if request is not None:
             route = request.resolver_match.route if request.resolver_match else "<no route>"
-            message = f"{getattr(record, 'status_code', '')} {request.method} /{route}"
+            message = f"{getattr(record, 'status_code', '')} {request.method} {route}"
         record.msg, record.args = message, None
         return super().format(record)
 

@@ -28,7 +28,9 @@ def deliver_events(user, event_types, delivery_order):
 
 @pytest.mark.django_db
 @settings(max_examples=30, suppress_health_check=[HealthCheck.function_scoped_fixture])
-@given(event_types=st.lists(st.sampled_from(BillingEventType), min_size=1, max_size=5), data=st.data())
+@given(
+    event_types=st.lists(st.sampled_from(BillingEventType), min_size=1, max_size=5), data=st.data()
+)
 def test_redelivering_any_events_changes_nothing(user, event_types, data):
     indexes = list(range(len(event_types)))
     redelivered_indexes = data.draw(st.lists(st.sampled_from(indexes), max_size=5))

@@ -173,7 +173,10 @@ def test_console_grant_activates_until_its_end(user, read_entitlement):
 
     entitlement = read_entitlement()
 
-    assert (entitlement["status"], entitlement["periodEndsAt"]) == ("active", "2027-06-01T00:00:00Z")
+    assert (entitlement["status"], entitlement["periodEndsAt"]) == (
+        "active",
+        "2027-06-01T00:00:00Z",
+    )
 
 
 def test_store_expiry_does_not_end_a_console_grant(send_event, user):
