@@ -785,11 +785,6 @@ components:
   schemas:
     AccountDeletionRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         password:
           type: string
@@ -815,11 +810,6 @@ components:
       type: string
     ApiErrorBody:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         code:
           type: string
@@ -842,11 +832,6 @@ components:
       type: string
     AuthResponse:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         accessToken:
           type: string
@@ -863,11 +848,6 @@ components:
       - user
     BillingEventRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         eventId:
           type: string
@@ -903,11 +883,6 @@ components:
       type: string
     Catalogue:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         sessions:
           type: array
@@ -922,11 +897,6 @@ components:
       - sessions
     Chapter:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         startSec:
           type: integer
@@ -940,11 +910,6 @@ components:
       - startSec
     Comment:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -981,11 +946,6 @@ components:
       - text
     CommentPage:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         comments:
           type: array
@@ -1002,11 +962,6 @@ components:
       - olderCursor
     CommentRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -1029,11 +984,6 @@ components:
       type: string
     Enrollment:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string
@@ -1065,11 +1015,6 @@ components:
       type: string
     Entitlement:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         status:
           $ref: '#/components/schemas/EntitlementStatus'
@@ -1117,11 +1062,6 @@ components:
       type: string
     Favourite:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string
@@ -1144,11 +1084,6 @@ components:
       - updatedAt
     Health:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         status:
           type: string
@@ -1156,11 +1091,6 @@ components:
       - status
     Measurement:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string
@@ -1226,11 +1156,6 @@ components:
       - weightKg
     Offer:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         price:
           type: number
@@ -1260,11 +1185,6 @@ components:
       - trialDays
     PasswordResetConfirmRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         email:
           type: string
@@ -1282,11 +1202,6 @@ components:
       - password
     PasswordResetRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         email:
           type: string
@@ -1296,11 +1211,6 @@ components:
       - email
     Photo:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -1334,11 +1244,6 @@ components:
       - width
     PhotoUploadRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -1363,11 +1268,6 @@ components:
       type: string
     PlannedSession:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string
@@ -1404,11 +1304,6 @@ components:
       - updatedAt
     Playback:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         videoUrl:
           type: string
@@ -1427,11 +1322,6 @@ components:
       type: string
     Profile:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string
@@ -1552,11 +1442,6 @@ components:
       type: string
     RefreshTokenRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         refreshToken:
           type: string
@@ -1565,11 +1450,6 @@ components:
       - refreshToken
     RejectedRecord:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         recordType:
           $ref: '#/components/schemas/RecordType'
@@ -1598,11 +1478,6 @@ components:
       type: string
     Session:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -1660,11 +1535,6 @@ components:
       - title
     SessionDetail:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -1739,11 +1609,6 @@ components:
       type: string
     SessionNote:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string
@@ -1766,11 +1631,6 @@ components:
       - updatedAt
     SignInRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         email:
           type: string
@@ -1784,11 +1644,6 @@ components:
       - password
     SignUpRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         email:
           type: string
@@ -1832,11 +1687,6 @@ components:
       - stage
     Stage:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string
@@ -1941,11 +1791,6 @@ components:
             - $ref: '#/components/schemas/Tombstone'
     SyncRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         cursor:
           type: integer
@@ -1960,11 +1805,6 @@ components:
       - cursor
     SyncResponse:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         cursor:
           type: integer
@@ -1986,11 +1826,6 @@ components:
       - syncEpoch
     TokenPair:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         accessToken:
           type: string
@@ -2001,11 +1836,6 @@ components:
       - refreshToken
     Tombstone:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -2027,11 +1857,6 @@ components:
       type: string
     User:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         id:
           type: string
@@ -2057,11 +1882,6 @@ components:
       - stage
     UserBlock:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         userId:
           type: string
@@ -2077,11 +1897,6 @@ components:
       - userId
     UserBlockRequest:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         userId:
           type: string
@@ -2096,11 +1911,6 @@ components:
       type: string
     WorkoutLog:
       type: object
-      description: |-
-        Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-        `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-        Keys inside a field's value, such as those of a DictField, are never changed.
       properties:
         updatedAt:
           type: string

@@ -14,7 +14,7 @@ logger = logging.getLogger(__name__)
 @transaction.atomic
 def delete_account(*, user: User, delete_comments: bool = False) -> None:
     """Deletes the user with her records, tokens and photo files, and anonymizes her comments."""
-    # The lock makes a sync or an upload that is in flight finish first.
+    # This conflicts with accounts.locks.lock_user, so a write that is in flight finishes first.
     if not User.objects.select_for_update().filter(id=user.id).exists():
         return
     if delete_comments:

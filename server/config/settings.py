@@ -156,6 +156,8 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5}
 CELERY_TASK_IGNORE_RESULT = True
+# Transcoding has its own worker, so that a password reset code never waits for a video.
+CELERY_TASK_ROUTES = {"catalogue.tasks.transcode_*": {"queue": "video"}}
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # Below the total worker concurrency, so that mail never waits for a video.

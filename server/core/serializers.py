@@ -1,4 +1,9 @@
-"""Base classes of every API serializer: snake_case in Python, camelCase in JSON."""
+"""Base classes of every API serializer: snake_case in Python, camelCase in JSON.
+
+Each field has its camelCase name in requests, responses and the OpenAPI file. `validated_data` and
+the `validate_<field>` and `get_<field>` methods keep snake_case names. Keys inside a field's value,
+such as those of a DictField, are never changed.
+"""
 
 from __future__ import annotations
 
@@ -19,11 +24,7 @@ def to_camel_case(name: str) -> str:
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Exposes each field under its camelCase name, in requests, responses and the OpenAPI file.
-
-    `validated_data` and the `validate_<field>` and `get_<field>` methods keep snake_case names.
-    Keys inside a field's value, such as those of a DictField, are never changed.
-    """
+    # No docstring: drf-spectacular would publish it as the description of every subclass.
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         fields = {}

@@ -21,6 +21,7 @@ class Command(BaseCommand):
                 "worker",
                 "--beat",
                 f"--schedule={settings.STORAGE_ROOT / 'celery-schedule'}",
+                "--queues=celery,video",
                 "--concurrency=2",
                 "--without-gossip",
                 "--without-mingle",
