@@ -23,6 +23,10 @@ export const LEVEL_LABELS: Record<SessionLevel, string> = {
   advanced: 'Advanced',
 };
 
+export const USER_LEVEL_OPTIONS = (['beginner', 'intermediate', 'advanced'] as const).map(
+  (value) => ({ value, label: LEVEL_LABELS[value] }),
+);
+
 export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   none: 'No equipment',
   mat: 'Mat',

@@ -1,9 +1,11 @@
+import type { WarningSymptomsKind } from '../../domain/safety';
 import type { Routes } from '../../navigation/route';
 
 export type ProfileParams = {
   EditProfile: undefined;
   Stage: undefined;
   HealthInformation: undefined;
+  FirstSessionSafety: { sessionId: string; programId?: string; kind: WarningSymptomsKind };
 };
 
 export const profileRoutes: Routes<ProfileParams> = {
@@ -21,5 +23,10 @@ export const profileRoutes: Routes<ProfileParams> = {
     path: 'health',
     access: 'anyone',
     getComponent: () => require('./HealthInformationScreen').HealthInformationScreen,
+  },
+  FirstSessionSafety: {
+    // No path: this screen leads to the player, so only usePlaySession may open it.
+    access: 'member',
+    getComponent: () => require('./FirstSessionSafetyScreen').FirstSessionSafetyScreen,
   },
 };
