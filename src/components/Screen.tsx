@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gradients } from '../theme';
+import { ConnectionBanner } from './ConnectionBanner';
 
 export interface ScreenProps {
   children: ReactNode;
@@ -29,7 +30,9 @@ export function Screen({ children, header, footer, isFullBleed = false }: Screen
         <View style={[{ paddingTop: insets.top }, isFullBleed && styles.floatingHeader]}>
           {header}
         </View>
+        {!isFullBleed && <ConnectionBanner />}
         <View style={styles.fill}>{children}</View>
+        {isFullBleed && footer ? <ConnectionBanner /> : null}
         {footer}
       </KeyboardAvoidingView>
     </LinearGradient>

@@ -1,0 +1,87 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useConnectionNotice } from '../hooks/useConnectionNotice';
+import { useSyncStatus } from '../hooks/useSync';
+import { durations, radii, spacing, tints } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+const NOTICE_ICONS = {
+  offline: { name: 'cloud-offline-outline', color: 'muted' },
+  unreachable: { name: 'cloud-offline-outline', color: 'warning' },
+  rejected: { name: 'alert-circle-outline', color: 'warning' },
+  waiting: { name: 'cloud-upload-outline', color: 'muted' },
+} as const;
+
+/** Takes its own space in the layout, so it covers nothing, and animates that space's height. */
+export function ConnectionBanner() {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const notice = useConnectionNotice();
+  const { retry } = useSyncStatus();
+  const height = useSharedValue(0);
+  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  const isRedundant = notice?.kind === 'rejected' && route.name === 'SyncIssues';
+
+  return (
+    <Animated.View style={[styles.container, heightStyle]}>
+      <View
+        style={styles.content}
+        onLayout={({ nativeEvent }) =>
+          height.set(withTiming(nativeEvent.layout.height, { duration: durations.normal }))
+        }
+      >
+        {notice && !isRedundant && (
+          <View style={styles.banner}>
+            <Icon {...NOTICE_ICONS[notice.kind]} size={16} />
+            <AppText
+              variant="label"
+              color="body"
+              role="status"
+              aria-live="polite"
+              style={styles.message}
+            >
+              {notice.message}
+            </AppText>
+            {notice.kind === 'unreachable' && (
+              <Button
+                variant="text"
+                size="small"
+                label="Retry"
+                accessibilityLabel="Retry sync"
+                onPress={retry}
+              />
+            )}
+            {notice.kind === 'rejected' && (
+              <Button
+                variant="text"
+                size="small"
+                label="Review"
+                onPress={() => navigation.navigate('SyncIssues')}
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
+  content: { position: 'absolute', top: 0, left: 0, right: 0 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginVertical: 4,
+    paddingHorizontal: 12,
+    borderRadius: radii.sm,
+    backgroundColor: tints.muted,
+  },
+  message: { flex: 1, paddingVertical: 7 },
+});
