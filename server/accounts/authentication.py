@@ -1,3 +1,5 @@
+from typing import Any
+
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed, NotAuthenticated
 from rest_framework.request import Request
@@ -11,7 +13,7 @@ from accounts.tokens import TokenInvalidError, get_device_session
 class AccessTokenAuthentication(JWTAuthentication):
     """Accepts a bearer token while its device session is live, at the cost of one query."""
 
-    def authenticate(self, request: Request) -> tuple[User, Token] | None:  # type: ignore[override]
+    def authenticate(self, request: Request) -> tuple[Any, Token] | None:
         try:
             return super().authenticate(request)
         except AuthenticationFailed:

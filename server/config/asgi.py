@@ -1,3 +1,5 @@
+from typing import Any
+
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
@@ -9,9 +11,10 @@ from channels.security.websocket import WebsocketDenier  # noqa: E402
 
 from accounts.consumers import LiveEventConsumer  # noqa: E402
 
-websocket_routes = [
-    path("ws", LiveEventConsumer.as_asgi()),
-    re_path("", WebsocketDenier.as_asgi()),
+# django-stubs types path() for HTTP views only.
+websocket_routes: list[Any] = [
+    path("ws", LiveEventConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
 ]
 
 application = ProtocolTypeRouter(

@@ -15,7 +15,7 @@ class PrivateFileStorage(FileSystemStorage):
     """Photos and videos: files that only `send_private_file` serves, after a view's own check."""
 
     @property
-    def base_location(self) -> Path:  # type: ignore[override]
+    def base_location(self) -> Path:
         return settings.STORAGE_ROOT / "private"
 
     def url(self, name: str | None) -> str:

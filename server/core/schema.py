@@ -24,8 +24,9 @@ class DeleteWithBodySchema(ApiSchema):
 
     def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
         operation = super().get_operation(*args, **kwargs)
-        if operation is not None and self.method == "DELETE":
-            component = self.resolve_serializer(self.get_request_serializer(), "request")
+        serializer = self.get_request_serializer() if self.method == "DELETE" else None
+        if operation is not None and serializer is not None:
+            component = self.resolve_serializer(serializer, "request")
             operation["requestBody"] = {
                 "required": True,
                 "content": {"application/json": {"schema": component.ref}},
