@@ -8,15 +8,15 @@ import { useStageQuery } from './useProfile';
 
 const NO_LOCKS: SessionLocks = new Map();
 
-// Every list row shares one map per catalogue, stage version and day.
-const cache = new WeakMap<CatalogueIndex, { stage: Stage; today: string; locks: SessionLocks }>();
+// Every list row shares one map, which is rebuilt when the catalogue, the stage or the day changes.
+const cache = new WeakMap<CatalogueIndex, { key: string; locks: SessionLocks }>();
 
 function getCachedLocks(catalogue: CatalogueIndex, stage: Stage, now: Date): SessionLocks {
-  const today = toCalendarDate(now);
+  const key = [stage.stage, stage.dueDate, stage.birthDate, toCalendarDate(now)].join();
   const entry = cache.get(catalogue);
-  if (entry?.stage === stage && entry.today === today) return entry.locks;
+  if (entry?.key === key) return entry.locks;
   const locks = getSessionLocks(catalogue.programs, stage, now);
-  cache.set(catalogue, { stage, today, locks });
+  cache.set(catalogue, { key, locks });
   return locks;
 }
 
