@@ -1,3 +1,53 @@
-export function WelcomeScreen() {
-  return null;
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { HeroImage } from '../../components/HeroImage';
+import { Logo } from '../../components/Logo';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import type { StackScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+
+// The height that the text and the three actions need below the picture.
+const CONTENT_HEIGHT = 362;
+const MIN_HERO_RATIO = 0.36;
+
+export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
+  const { height, width } = useWindowDimensions();
+  return (
+    <ScrollScreen
+      hero={
+        <HeroImage
+          illustration="motherAndBaby"
+          heightRatio={Math.max(MIN_HERO_RATIO, 1 - CONTENT_HEIGHT / height)}
+        >
+          <Logo />
+        </HeroImage>
+      }
+      contentStyle={styles.content}
+    >
+      <View style={styles.group}>
+        <AppText variant={width < 360 ? 'heading' : 'display'} role="heading" align="center">
+          {'Feel strong at every\nstage of motherhood'}
+        </AppText>
+        <AppText color="muted" align="center">
+          Coached sessions at home, from 5 minutes.
+        </AppText>
+      </View>
+      <View style={styles.group}>
+        <Button label="Create my account" onPress={() => navigation.navigate('SignUp')} />
+        <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          label="Browse the sessions"
+          variant="text"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true })}
+        />
+      </View>
+    </ScrollScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'space-between', paddingTop: 0 },
+  group: { gap: spacing.sm },
+});

@@ -44,3 +44,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
 }
+
+/** Returns the first message for each of `fieldNames` that the server refused. */
+export function getFieldMessages(error: unknown, fieldNames: string[]): Record<string, string> {
+  const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
+  return Object.fromEntries(
+    fieldNames.flatMap((name) => (fieldErrors[name]?.[0] ? [[name, fieldErrors[name][0]]] : [])),
+  );
+}
