@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { HERO_HEIGHT_RATIO } from '../hooks/useHeroScroll';
 import { gradients, spacing } from '../theme';
 import { Thumbnail, type ImageSourceProps } from './Thumbnail';
 
@@ -14,7 +15,12 @@ interface HeroImageProps extends ImageSourceProps {
   children?: ReactNode;
 }
 
-export function HeroImage({ url, illustration, heightRatio = 0.38, children }: HeroImageProps) {
+export function HeroImage({
+  url,
+  illustration,
+  heightRatio = HERO_HEIGHT_RATIO,
+  children,
+}: HeroImageProps) {
   const height = Math.round(useWindowDimensions().height * heightRatio);
   return (
     <View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { gradients } from '../theme';
+import { colors, gradients } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 
 export interface ScreenProps {
@@ -14,9 +14,17 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Draws the content under the status bar, with `header` floating over it. */
   isFullBleed?: boolean;
+  /** Gives a floating header a background, for when text has scrolled under it. */
+  isHeaderOpaque?: boolean;
 }
 
-export function Screen({ children, header, footer, isFullBleed = false }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  footer,
+  isFullBleed = false,
+  isHeaderOpaque,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <LinearGradient
@@ -27,7 +35,13 @@ export function Screen({ children, header, footer, isFullBleed = false }: Screen
     >
       {/* Edge-to-edge Android does not resize the window, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[{ paddingTop: insets.top }, isFullBleed && styles.floatingHeader]}>
+        <View
+          style={[
+            { paddingTop: insets.top },
+            isFullBleed && styles.floatingHeader,
+            isHeaderOpaque && styles.opaqueHeader,
+          ]}
+        >
           {header}
         </View>
         {!isFullBleed && <ConnectionBanner />}
@@ -41,6 +55,7 @@ export function Screen({ children, header, footer, isFullBleed = false }: Screen
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  opaqueHeader: { backgroundColor: colors.background, pointerEvents: 'auto' },
   floatingHeader: {
     position: 'absolute',
     top: 0,

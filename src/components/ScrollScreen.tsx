@@ -9,10 +9,11 @@ import {
 } from 'react-native';
 
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useHeroScroll } from '../hooks/useHeroScroll';
 import { spacing } from '../theme';
 import { Screen, type ScreenProps } from './Screen';
 
-interface ScrollScreenProps extends Omit<ScreenProps, 'isFullBleed'> {
+interface ScrollScreenProps extends Omit<ScreenProps, 'isFullBleed' | 'isHeaderOpaque'> {
   /** A HeroImage that scrolls with the content, under the status bar and the header. */
   hero?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
@@ -30,10 +31,12 @@ export function ScrollScreen({
   scrollRef,
 }: ScrollScreenProps) {
   const bottomClearance = useBottomClearance();
+  const { isPastHero, scrollProps } = useHeroScroll();
   return (
-    <Screen header={header} footer={footer} isFullBleed={Boolean(hero)}>
+    <Screen header={header} footer={footer} isFullBleed={Boolean(hero)} isHeaderOpaque={isPastHero}>
       <ScrollView
         ref={scrollRef}
+        {...(hero ? scrollProps : null)}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}

@@ -8,6 +8,7 @@ import {
   getDurationBand,
   hasActiveFilters,
   searchSessions,
+  sortRelevantFirst,
   type SearchFilters,
 } from './search';
 
@@ -120,5 +121,31 @@ describe('filter groups', () => {
     [{ levels: ['beginner'] }, true],
   ])('reports %j as active: %j', (filters, expected) => {
     expect(hasActiveFilters({ ...EMPTY_FILTERS, ...filters })).toBe(expected);
+  });
+});
+
+describe('ordering', () => {
+  it('lists title matches before description matches', () => {
+    const sessions = [
+      buildSession({ id: 'description', title: 'Morning flow', description: 'Opens the hips.' }),
+      buildSession({ id: 'title', title: 'Happy hips' }),
+    ];
+    expect(findIds(sessions, 'hips')).toEqual(['title', 'description']);
+  });
+
+  it.each([
+    ['general', 'mothers', ['mothers', 'fathers', 'pregnancy', 'postpartum']],
+    ['general', 'fathers', ['fathers', 'mothers', 'pregnancy', 'postpartum']],
+    ['postpartum', 'mothers', ['postpartum', 'mothers', 'fathers', 'pregnancy']],
+  ] as const)('orders sessions for the %s stage and %s', (stageName, audience, expectedIds) => {
+    const sessions = [
+      buildSession({ id: 'pregnancy', level: 'pregnancy' }),
+      buildSession({ id: 'postpartum', level: 'postpartum' }),
+      buildSession({ id: 'fathers', audience: 'fathers' }),
+      buildSession({ id: 'mothers' }),
+    ];
+    expect(sortRelevantFirst(sessions, stageName, audience).map(({ id }) => id)).toEqual(
+      expectedIds,
+    );
   });
 });

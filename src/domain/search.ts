@@ -1,6 +1,6 @@
 import { getDisplayMinutes } from './durations';
 import { ACTIVITY_LABELS } from './labels';
-import type { Activity, Equipment, Session, SessionLevel } from './models';
+import type { Activity, Audience, Equipment, Session, SessionLevel, StageName } from './models';
 import { normalizeForSearch } from './text';
 
 export type DurationBand = 'short' | 'medium' | 'long';
@@ -80,18 +80,36 @@ function matchesFilters(session: Session, filters: SearchFilters): boolean {
   );
 }
 
-/** The sessions that pass `filters` and contain every word of `query`, in the order of `index`. */
+/** The sessions that pass `filters` and contain every word of `query`; title matches come first. */
 export function searchSessions(
   index: readonly SearchEntry[],
   query: string,
   filters: SearchFilters,
 ): Session[] {
   const words = splitWords(query);
-  return index
-    .filter(
-      ({ session, text, compactTitle }) =>
-        matchesFilters(session, filters) &&
-        words.every((word) => text.includes(word) || compactTitle.startsWith(word)),
-    )
-    .map(({ session }) => session);
+  const titleMatches: Session[] = [];
+  const otherMatches: Session[] = [];
+  for (const { session, text, compactTitle } of index) {
+    const isMatch =
+      matchesFilters(session, filters) &&
+      words.every((word) => text.includes(word) || compactTitle.startsWith(word));
+    if (!isMatch) continue;
+    const isTitleMatch = words.every((word) => compactTitle.includes(word));
+    (isTitleMatch ? titleMatches : otherMatches).push(session);
+  }
+  return [...titleMatches, ...otherMatches];
+}
+
+/** A stable ordering: sessions for `audience`, for other audiences, then those of another stage. */
+export function sortRelevantFirst(
+  sessions: readonly Session[],
+  stageName: StageName = 'general',
+  audience: Audience = 'mothers',
+): Session[] {
+  const getRank = (session: Session): number => {
+    if (session.level === 'pregnancy' && stageName !== 'pregnant') return 2;
+    if (session.level === 'postpartum' && stageName !== 'postpartum') return 2;
+    return session.audience === audience ? 0 : 1;
+  };
+  return [...sessions].sort((a, b) => getRank(a) - getRank(b));
 }

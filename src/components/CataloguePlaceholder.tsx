@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useCatalogueQuery } from '../hooks/useCatalogue';
+import { useIsOnline } from '../hooks/useConnectivity';
+import { getErrorMessage } from '../services/api/apiError';
+import { spacing } from '../theme';
+import { ErrorState } from './ErrorState';
+import { SkeletonList } from './Skeleton';
+
+/** Fills a Screen until the first catalogue is stored: `skeleton`, or the failure with Retry. */
+export function CataloguePlaceholder({ skeleton = <SkeletonList /> }: { skeleton?: ReactNode }) {
+  const { data, error, refresh, isRefreshing } = useCatalogueQuery();
+  const isOnline = useIsOnline();
+  const paddingBottom = useBottomClearance();
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      {error && !data ? (
+        <ErrorState
+          title="We couldn't load the sessions"
+          message={
+            isOnline
+              ? getErrorMessage(error)
+              : 'Connect once, and you can browse them offline from then on.'
+          }
+          onRetry={refresh}
+          isRetrying={isRefreshing}
+        />
+      ) : (
+        skeleton
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet, View, type FlatList, type ListRenderItem } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SessionList } from '../../components/SessionList';
+import { SessionRow } from '../../components/SessionRow';
+import { UnlockCard } from '../../components/UnlockCard';
+import type { Session } from '../../domain/models';
+import { hasActiveFilters, type SearchFilters } from '../../domain/search';
+import { formatCount } from '../../domain/text';
+import { sizes, spacing } from '../../theme';
+
+interface SearchResultsProps {
+  sessions: Session[];
+  query: string;
+  filters: SearchFilters;
+  onClear: () => void;
+}
+
+const renderRow: ListRenderItem<Session> = ({ item }) => <SessionRow session={item} />;
+
+export const SearchResults = memo(function SearchResults({
+  sessions,
+  query,
+  filters,
+  onClear,
+}: SearchResultsProps) {
+  const listRef = useRef<FlatList<Session>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters]);
+
+  const hasQuery = query.trim() !== '';
+  const isNarrowed = hasQuery || hasActiveFilters(filters);
+
+  const header = (
+    <>
+      <UnlockCard style={styles.unlockCard} />
+      <View style={styles.summary}>
+        <AppText variant="caption" aria-live="polite">
+          {formatCount(sessions.length, 'session')}
+        </AppText>
+        {isNarrowed && (
+          <Button variant="text" size="small" label="Clear filters" onPress={onClear} />
+        )}
+      </View>
+    </>
+  );
+
+  const emptyState = isNarrowed ? (
+    <EmptyState
+      title="No session matches"
+      message={
+        hasQuery
+          ? 'Try another word or fewer filters.'
+          : 'Try a longer duration or another activity.'
+      }
+      action={{ label: 'Clear filters', onPress: onClear }}
+    />
+  ) : (
+    <EmptyState title="Sessions are on their way" message="Pull down to check again." />
+  );
+
+  return (
+    <SessionList
+      listRef={listRef}
+      sessions={sessions}
+      renderRow={renderRow}
+      header={sessions.length > 0 ? header : undefined}
+      emptyState={emptyState}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  unlockCard: { marginTop: spacing.xs },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.xs,
+  },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon, type IconName } from '../../components/Icon';
+import { PinnedActions } from '../../components/PinnedActions';
+import { Touchable } from '../../components/Touchable';
+import type { Session } from '../../domain/models';
+import { formatCount } from '../../domain/text';
+import { usePlaySession } from '../../hooks/usePlaySession';
+import { useSessionAvailability } from '../../hooks/useSessionAvailability';
+import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
+
+interface SessionActionsProps {
+  session: Session;
+  programId?: string;
+  commentCount?: number;
+}
+
+export function SessionActions({ session, programId, commentCount }: SessionActionsProps) {
+  const navigation = useNavigation();
+  const playSession = usePlaySession();
+  const { needsSubscription, unavailableReason } = useSessionAvailability(session);
+  const isLocked = needsSubscription || unavailableReason !== null;
+  if (!session.published) return null;
+
+  return (
+    <PinnedActions direction="row">
+      <Button
+        label="Play"
+        icon={isLocked ? 'lock-closed' : 'play'}
+        variant={unavailableReason ? 'secondary' : 'primary'}
+        onPress={() => playSession(session, programId)}
+        style={styles.playButton}
+      />
+      <SecondaryAction
+        icon="chatbubble-outline"
+        label={commentCount ? formatCount(commentCount, 'comment') : 'Comments'}
+        onPress={() => navigation.navigate('Comments', { sessionId: session.id })}
+      />
+    </PinnedActions>
+  );
+}
+
+function SecondaryAction({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.secondaryAction}>
+      <Icon name={icon} size={20} />
+      <AppText variant="small" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  playButton: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
+  secondaryAction: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    minWidth: sizes.button,
+    minHeight: sizes.button,
+    paddingHorizontal: 8,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+});
