@@ -1,0 +1,35 @@
+import { formatClockTime, formatRelativeDay } from './dateFormats';
+
+/** `ok` also covers a part that was not asked for. */
+export type DeviceOutcome = 'ok' | 'denied' | 'failed';
+
+/** What became of the reminders and the calendar events of plans that were saved. */
+export interface SaveOutcome {
+  reminder: DeviceOutcome;
+  calendar: DeviceOutcome;
+}
+
+const CALENDAR_MESSAGES: Record<DeviceOutcome, string> = {
+  ok: '',
+  denied: 'The calendar was skipped because calendar access is off.',
+  failed: "Your calendar couldn't be updated.",
+};
+
+const REMINDER_MESSAGES: Record<DeviceOutcome, string> = {
+  ok: '',
+  denied: 'The reminder was skipped because notifications are off.',
+  failed: "The reminder couldn't be set.",
+};
+
+/** Empty when nothing was skipped. */
+export function describeSkippedParts({ calendar, reminder }: SaveOutcome): string {
+  if (calendar === 'denied' && reminder === 'denied') {
+    return 'The calendar and the reminder were skipped because their permissions are off.';
+  }
+  return `${CALENDAR_MESSAGES[calendar]} ${REMINDER_MESSAGES[reminder]}`.trim();
+}
+
+/** "Today 18:30", "Friday 08:00" or "20 Jan 8:00 am" */
+export function formatPlanTime(at: Date | string, uses24HourClock: boolean, now: Date): string {
+  return `${formatRelativeDay(at, now)} ${formatClockTime(at, uses24HourClock)}`;
+}

@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
+import { DEFAULT_PLAN_PREFERENCES, type PlanPreferences } from '../domain/planForm';
+import { describeSkippedParts } from '../domain/planMessages';
+import type { PlanInput } from '../domain/plans';
+import type { Collection } from '../services/database/documentStore';
+import { savePlans } from '../services/planning/planScheduler';
+import { useDocumentQuery } from './useDocuments';
+import { usePlanningContext } from './usePlans';
+
+const PLAN_PREFERENCES: Collection<PlanPreferences> = { name: 'planPreferences', scope: 'account' };
+
+interface SavePlansRequest {
+  plans: PlanInput[];
+  isInCalendar: boolean;
+  /** Stored as the next form's initial values. */
+  preferences?: PlanPreferences;
+  /** The toast's text when neither the reminder nor the calendar was skipped. */
+  successMessage: string;
+}
+
+/** Undefined while the preferences are being read. */
+export function usePlanPreferences(): PlanPreferences | undefined {
+  const { data, isPending } = useDocumentQuery(PLAN_PREFERENCES);
+  return isPending ? undefined : (data ?? DEFAULT_PLAN_PREFERENCES);
+}
+
+/** Saves plans, asks for the permissions that they need, and reports the result in a toast. */
+export function useSavePlansMutation() {
+  const context = usePlanningContext();
+  const { openSettings } = useServices();
+  const { showToast } = useToast();
+
+  return useMutation({
+    async mutationFn({ plans, isInCalendar, preferences }: SavePlansRequest) {
+      if (!context) throw new Error('Saving plans requires an account and a loaded catalogue');
+      if (preferences) await context.account.documents.put(PLAN_PREFERENCES, preferences);
+      return savePlans(context, plans, isInCalendar);
+    },
+    onSuccess(outcome, { successMessage }) {
+      const skippedParts = describeSkippedParts(outcome);
+      if (!skippedParts) return showToast({ message: successMessage });
+      const isDenied = Object.values(outcome).includes('denied');
+      showToast({
+        kind: 'information',
+        message: `Saved in Fernwell. ${skippedParts}`,
+        action: isDenied ? { label: 'Settings', onPress: () => void openSettings() } : undefined,
+      });
+    },
+    onError: () => showToast({ kind: 'error', message: "That couldn't be saved. Try again." }),
+  });
+}

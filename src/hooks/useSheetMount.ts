@@ -1,0 +1,8 @@
+import { useState } from 'react';
+
+/** Keeps a sheet's form mounted from its opening to its dismissal, so that each opening starts afresh. */
+export function useSheetMount(isVisible: boolean): { isMounted: boolean; unmount(): void } {
+  const [isMounted, setIsMounted] = useState(false);
+  if (isVisible && !isMounted) setIsMounted(true);
+  return { isMounted, unmount: () => setIsMounted(false) };
+}
