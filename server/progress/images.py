@@ -10,11 +10,13 @@ from PIL import Image, ImageOps
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_MEGAPIXELS = 50
 FULL_SIZE_PX = 2048
+# Slightly below FULL_SIZE_PX, so that the 4000 to 4080 px of most cameras decode at half scale.
+MIN_DECODED_SIZE_PX = 2000
 LIST_SIZE_PX = 480
 JPEG_QUALITY = 85
 
 # Pillow's decoders and its EXIF writer raise these for malformed data.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, struct.error)
+DECODING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
 
 UNSUPPORTED_MESSAGE = "We can’t read this picture. Choose a JPEG, PNG or WebP image."
 TOO_MANY_PIXELS_MESSAGE = f"Choose a picture of {MAX_MEGAPIXELS} megapixels or less."
@@ -47,24 +49,39 @@ def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
 
 
 def decode_image(upload: IO[bytes]) -> Image.Image:
-    """Return the picture as upright RGB pixels, at most FULL_SIZE_PX on its longer side."""
+    """Returns the picture as upright RGB pixels, at most FULL_SIZE_PX on its longer side."""
     with Image.open(upload, formats=SUPPORTED_FORMATS) as source:
         if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
             raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE)
 
         # Draft mode makes the JPEG decoder scale down, so the full bitmap is never in memory.
-        scale = min(1, FULL_SIZE_PX / max(source.size))
-        source.draft(None, (max(1, int(source.width * scale)), max(1, int(source.height * scale))))
-        source.thumbnail((FULL_SIZE_PX, FULL_SIZE_PX))
-        ImageOps.exif_transpose(source, in_place=True)
+        output_size = fit_size(source.size, FULL_SIZE_PX)
+        source.draft(None, fit_size(source.size, MIN_DECODED_SIZE_PX))
+        image: Image.Image = source
+        if image.mode == "I;16":
+            # convert() alone would clip 16-bit greyscale to white instead of scaling it.
+            image = image.point(lambda value: value / 256).convert("L")
+        image = image.resize(output_size, reducing_gap=2)
+        ImageOps.exif_transpose(image, in_place=True)
+        return copy_pixels(image)
 
-        # A new canvas inherits no EXIF, XMP or comment, and turns transparency white.
-        pixels = source.convert("RGBA")
-        canvas = Image.new("RGB", pixels.size, "white")
+
+def fit_size(size: tuple[int, int], max_side_px: int) -> tuple[int, int]:
+    scale = min(1, max_side_px / max(size))
+    return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
+
+
+def copy_pixels(image: Image.Image) -> Image.Image:
+    """Returns an RGB copy with no EXIF, XMP or comment, in which transparency is white."""
+    canvas = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
+        pixels = image.convert("RGBA")
         canvas.paste(pixels, mask=pixels)
-        if source.mode in {"RGB", "RGBA"}:
-            canvas.info["icc_profile"] = source.info.get("icc_profile")
-        return canvas
+    else:
+        canvas.paste(image)
+    if image.mode in {"RGB", "RGBA"}:
+        canvas.info["icc_profile"] = image.info.get("icc_profile")
+    return canvas
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

@@ -43,7 +43,4 @@ class OptionalFloatField(serializers.FloatField):
 
 @extend_schema_field(NULL_SCHEMA)
 class NullField(serializers.ReadOnlyField):
-    """Always null in the output."""
-
-    def get_attribute(self, instance: object) -> None:
-        return None
+    """A read-only attribute that is always None."""

@@ -1,4 +1,5 @@
 import uuid
+from typing import Any
 
 from django.conf import settings
 from django.db import models
@@ -24,6 +25,8 @@ class VersionedRecord(models.Model):
 
     updated_at = models.DateTimeField()
     revision = models.PositiveBigIntegerField()
+    # Only Tombstone has this as a column.
+    deleted_at: Any = None
 
     class Meta:
         abstract = True

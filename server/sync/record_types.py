@@ -35,7 +35,7 @@ class Record:
     record_type: RecordType
     row: VersionedRecord
 
-    @property
+    @cached_property
     def id(self) -> str:
         if isinstance(self.row, Tombstone):
             return self.row.record_id

@@ -1,5 +1,5 @@
 import uuid
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Any
 
 from django.db import transaction
@@ -24,6 +24,15 @@ class SyncResult:
     rejected_records: list[RejectedRecord]
 
 
+@dataclass
+class WriteResult:
+    state: SyncState
+    previous_revision: int
+    accepted_records: list[Record] = field(default_factory=list)
+    # The stored version of each incoming record that lost.
+    conflict_winners: list[Record] = field(default_factory=list)
+
+
 def sync_records(
     *, user: User, cursor: int, changes: dict[RecordType, list[Any]], sync_epoch: str | None = None
 ) -> SyncResult:
@@ -36,61 +45,69 @@ def sync_records(
         if records:
             incoming_records[record_type] = records
 
-    state, _ = SyncState.objects.get_or_create(user=user)
+    write = write_records(user=user, incoming_records=incoming_records)
+    revision, epoch = write.state.revision, str(write.state.epoch)
     # Either condition means that the cursor was issued before a backup was restored.
-    if (sync_epoch and sync_epoch != str(state.epoch)) or cursor > state.revision:
+    if (sync_epoch and sync_epoch != epoch) or cursor > write.previous_revision:
         cursor = 0
 
-    revision = state.revision
-    conflict_winners: list[Record] = []
-    if incoming_records:
-        revision, conflict_winners = write_records(user=user, incoming_records=incoming_records)
+    if cursor == write.previous_revision:
+        # The device was up to date, so the only records after `cursor` are the ones it just sent.
+        page, has_more = write.accepted_records, False
+    else:
+        page, has_more = read_page(user=user, cursor=cursor, revision=revision)
 
-    page, has_more = read_page(user=user, cursor=cursor, revision=revision)
-    records_by_key = {(record.record_type, record.id): record for record in conflict_winners + page}
+    records_by_id = {(item.record_type, item.id): item for item in write.conflict_winners + page}
     return SyncResult(
         cursor=page[-1].row.revision if has_more else revision,
-        sync_epoch=str(state.epoch),
+        sync_epoch=epoch,
         has_more=has_more,
-        changes=list(records_by_key.values()),
+        changes=list(records_by_id.values()),
         rejected_records=rejected_records,
     )
 
 
-@transaction.atomic
-def write_records(
-    *, user: User, incoming_records: dict[RecordType, list[Record]]
-) -> tuple[int, list[Record]]:
-    """Applies last write wins.
+def write_records(*, user: User, incoming_records: dict[RecordType, list[Record]]) -> WriteResult:
+    if not incoming_records:
+        return start_write(user)
 
-    Returns the user's revision afterwards, and the stored version of each record that lost.
-    """
-    # The lock makes revisions commit in order, so a cursor never passes an uncommitted row.
-    lock_user(user)
-    state = SyncState.objects.get(user=user)
-    previous_revision = state.revision
-    conflict_winners = []
+    with transaction.atomic():
+        # The lock makes revisions commit in order, so a cursor never passes an uncommitted row.
+        lock_user(user)
+        write = start_write(user)
+        for record_type, records in incoming_records.items():
+            apply_last_write_wins(user=user, record_type=record_type, records=records, write=write)
+        if write.accepted_records:
+            write.state.save(update_fields=["revision"])
+            publish_user_event(user.id, {"type": "dataChanged", "cursor": write.state.revision})
+    return write
 
-    for record_type, records in incoming_records.items():
-        latest_by_id = get_records_by_id(
-            user=user, record_type=record_type, ids={record.id for record in records}
-        )
-        accepted_by_id, losing_ids = {}, []
-        for record in records:
-            latest = latest_by_id.get(record.id)
-            if latest is None or record.row.updated_at > latest.row.updated_at:
-                state.revision += 1
-                record.row.revision = state.revision
-                latest_by_id[record.id] = accepted_by_id[record.id] = record
-            else:
-                losing_ids.append(record.id)
-        save_records(user=user, record_type=record_type, records=accepted_by_id.values())
-        conflict_winners += [latest_by_id[record_id] for record_id in losing_ids]
 
-    if state.revision > previous_revision:
-        state.save(update_fields=["revision"])
-        publish_user_event(user.id, {"type": "dataChanged", "cursor": state.revision})
-    return state.revision, conflict_winners
+def start_write(user: User) -> WriteResult:
+    state, _ = SyncState.objects.get_or_create(user=user)
+    return WriteResult(state=state, previous_revision=state.revision)
+
+
+def apply_last_write_wins(
+    *, user: User, record_type: RecordType, records: list[Record], write: WriteResult
+) -> None:
+    """Stores each record that is later than its stored version, and adds the outcome to `write`."""
+    latest_by_id = get_records_by_id(
+        user=user, record_type=record_type, ids={record.id for record in records}
+    )
+    accepted_by_id, losing_ids = {}, []
+    for record in records:
+        latest = latest_by_id.get(record.id)
+        if latest is None or record.row.updated_at > latest.row.updated_at:
+            write.state.revision += 1
+            record.row.revision = write.state.revision
+            latest_by_id[record.id] = accepted_by_id[record.id] = record
+        else:
+            losing_ids.append(record.id)
+
+    save_records(user=user, record_type=record_type, records=accepted_by_id.values())
+    write.accepted_records += accepted_by_id.values()
+    write.conflict_winners += [latest_by_id[record_id] for record_id in losing_ids]
 
 
 def read_page(*, user: User, cursor: int, revision: int) -> tuple[list[Record], bool]:
@@ -99,8 +116,6 @@ def read_page(*, user: User, cursor: int, revision: int) -> tuple[list[Record], 
     The tables are read one after another. A write that commits in between has a revision above
     `revision`, so the next request returns it.
     """
-    if cursor == revision:
-        return [], False
     records = get_records_by_revision(
         user=user, after=cursor, through=revision, limit=PAGE_SIZE + 1
     )

@@ -19,7 +19,7 @@ def get_records_by_id(
 
 
 def get_records_by_revision(*, user: User, after: int, through: int, limit: int) -> list[Record]:
-    """Return the first `limit` records with `after < revision <= through`, in revision order."""
+    """Returns the first `limit` records with `after < revision <= through`, in revision order."""
     in_range = Q(user=user, revision__gt=after, revision__lte=through)
     records = [
         Record(record_type, row)
@@ -34,7 +34,7 @@ def get_records_by_revision(*, user: User, after: int, through: int, limit: int)
 
 
 def save_records(*, user: User, record_type: RecordType, records: Collection[Record]) -> None:
-    """Store `records`, which have distinct ids, in place of their previous versions."""
+    """Stores `records`, which have distinct ids, in place of their previous versions."""
     live_records = [record for record in records if not record.is_deleted]
     if live_records:
         filter_tombstones(user, record_type, [record.id for record in live_records]).delete()

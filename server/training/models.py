@@ -67,9 +67,9 @@ class Stage(VersionedRecord):
 
 class WorkoutLog(UserRecord):
     record_id = models.UUIDField()
-    session = models.ForeignKey(Session, on_delete=models.PROTECT, related_name="+")
+    session = models.ForeignKey(Session, on_delete=models.PROTECT, related_name="+", db_index=False)
     program = models.ForeignKey(
-        Program, on_delete=models.PROTECT, null=True, blank=True, related_name="+"
+        Program, on_delete=models.PROTECT, null=True, blank=True, related_name="+", db_index=False
     )
     started_at = models.DateTimeField()
     active_sec = models.PositiveIntegerField()
@@ -82,6 +82,12 @@ class WorkoutLog(UserRecord):
     is_calories_estimated = models.BooleanField()
 
     class Meta(UserRecord.Meta):
+        # Explicit, because db_index adds a second, pattern-matching index to a text key.
+        indexes = (
+            *UserRecord.Meta.indexes,
+            models.Index(fields=("session",), name="workoutlog_session"),
+            models.Index(fields=("program",), name="workoutlog_program"),
+        )
         constraints = (
             models.UniqueConstraint(fields=("user", "record_id"), name="workoutlog_unique_id"),
             models.CheckConstraint(

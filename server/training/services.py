@@ -22,7 +22,7 @@ def create_profile_records(
     preferred_audience: str = Audience.MOTHERS,
     display_name: str = DEFAULT_DISPLAY_NAME,
 ) -> None:
-    """Create a new user's Profile and Stage as the first two revisions of the change feed."""
+    """Creates a new user's Profile and Stage as the first two revisions of the change feed."""
     # JavaScript dates cannot represent microseconds, and the app compares `updated_at` exactly.
     updated_at = timezone.now().replace(microsecond=0)
     Profile.objects.create(

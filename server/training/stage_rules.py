@@ -15,7 +15,7 @@ def get_stage_errors(
     earliest_today: date,
     latest_today: date,
 ) -> dict[str, str]:
-    """Return a message per invalid field.
+    """Returns a message per invalid field.
 
     A date is valid if it could have been entered on any UTC day from `earliest_today` to
     `latest_today`.

@@ -26,7 +26,7 @@ def test_upload_query_count_is_constant(user_client, record_count, django_assert
     sessions = SessionFactory.create_batch(5)
     logs = [build_log(sessions[index % 5]) for index in range(record_count)]
 
-    with django_assert_num_queries(21):
+    with django_assert_num_queries(11):
         post_sync(user_client, cursor=2, workoutLogs=logs)
 
 
@@ -35,7 +35,8 @@ def test_deletion_query_count_is_constant(
     user_client, session, record_count, django_assert_num_queries
 ):
     logs = [build_log(session) for _ in range(record_count)]
-    post_sync(user_client, workoutLogs=logs)
+    cursor = post_sync(user_client, cursor=2, workoutLogs=logs)["cursor"]
+    tombstones = [build_tombstone(log["id"]) for log in logs]
 
-    with django_assert_num_queries(20):
-        post_sync(user_client, workoutLogs=[build_tombstone(log["id"]) for log in logs])
+    with django_assert_num_queries(10):
+        post_sync(user_client, cursor=cursor, workoutLogs=tombstones)

@@ -27,6 +27,13 @@ def test_record_is_returned_exactly_as_sent(user_client, record_of_each_type, ke
 
 
 @pytest.mark.parametrize("key", ALL_KEYS)
+def test_reply_to_an_up_to_date_device_holds_its_own_record(user_client, record_of_each_type, key):
+    changes = {key: [record_of_each_type[key]]}
+
+    assert post_sync(user_client, cursor=2, **changes)["changes"] == changes
+
+
+@pytest.mark.parametrize("key", ALL_KEYS)
 def test_later_version_replaces_the_stored_one(user_client, record_of_each_type, key):
     later_record = record_of_each_type[key] | {"updatedAt": FAR_FUTURE}
     post_sync(user_client, **{key: [record_of_each_type[key]]})
