@@ -41,7 +41,9 @@ class UserRecord(VersionedRecord):
 
     class Meta:
         abstract = True
-        indexes = (models.Index(fields=("user", "revision"), name="%(class)s_revision"),)
+        indexes: tuple[models.Index, ...] = (
+            models.Index(fields=("user", "revision"), name="%(class)s_revision"),
+        )
 
 
 class Tombstone(UserRecord):
