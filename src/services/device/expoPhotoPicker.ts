@@ -1,3 +1,34 @@
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+
+import { parseExifDate } from '../../domain/photos';
 import type { PhotoPicker } from './photoPicker';
 
-export const expoPhotoPicker: PhotoPicker = {};
+const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], exif: true };
+
+/** What expo-image-picker throws on Android and iOS when the system refuses a permission. */
+const PERMISSION_ERROR_CODES: unknown[] = [
+  'ERR_USER_REJECTED_PERMISSIONS',
+  'ERR_MISSING_PHOTO_LIBRARY_PERMISSION',
+];
+
+export const expoPhotoPicker: PhotoPicker = {
+  async pickPhoto(source) {
+    // The system's library picker shares only the chosen picture, so the app requests no access.
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    try {
+      const asset = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
+      if (!asset) return 'cancelled';
+      return { uri: asset.uri, captureDate: parseExifDate(asset.exif?.DateTimeOriginal) };
+    } catch (error) {
+      if (PERMISSION_ERROR_CODES.includes((error as { code?: string }).code)) return 'denied';
+      throw error;
+    }
+  },
+};
