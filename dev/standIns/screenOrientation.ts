@@ -1,5 +1,8 @@
-import type { ScreenOrientation } from '../../src/services/device/screenOrientation';
+import type { OrientationLock } from '../../src/services/device/screenOrientation';
+import { createObservable } from './observable';
 
-export function createScreenOrientationStandIn(): ScreenOrientation {
-  return {};
+/** Records the lock. A browser window cannot be rotated: make it wider than it is tall instead. */
+export function createScreenOrientationStandIn() {
+  const lock = createObservable<OrientationLock>('portrait');
+  return { lock, setLock: async (value: OrientationLock) => lock.set(value) };
 }

@@ -1,5 +1,0 @@
-import type { Cast } from '../../src/services/device/cast';
-
-export function createCastStandIn(): Cast {
-  return {};
-}

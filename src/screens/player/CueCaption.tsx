@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { usePlayerPreferences } from '../../hooks/usePlayerPreferences';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
+import { useExerciseIndex, usePlayer } from './PlayerContext';
+
+export function CueCaption({ isCompact = false }: { isCompact?: boolean }) {
+  const { exercises, isLandscape } = usePlayer();
+  const { hasCaptions } = usePlayerPreferences();
+  const cue = exercises[useExerciseIndex()]?.cue;
+  if (!hasCaptions || !cue) return null;
+  return (
+    <AppText
+      variant={isCompact ? 'caption' : 'body'}
+      color={isLandscape ? 'text' : 'body'}
+      align="center"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={isLandscape ? styles.overVideo : styles.belowVideo}
+    >
+      “{cue}”
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  belowVideo: { paddingTop: spacing.sm },
+  overVideo: {
+    alignSelf: 'center',
+    maxWidth: '80%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.imageOverlay,
+  },
+});

@@ -1,3 +1,0 @@
-import type { Cast } from './cast';
-
-export const googleCast: Cast = {};
