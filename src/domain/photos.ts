@@ -25,6 +25,11 @@ export interface PhotoRow {
   photos: GalleryPhoto[];
 }
 
+export interface Comparison {
+  before: GalleryPhoto;
+  after: GalleryPhoto;
+}
+
 interface ImageSize {
   width: number;
   height: number;
@@ -88,9 +93,16 @@ export function hasTwoDates(photos: readonly PhotoDetails[]): boolean {
   return photos.some((photo) => photo.date !== photos[0]?.date);
 }
 
-/** The poses that were photographed on at least two dates. */
-export function listComparablePoses(photos: readonly PhotoDetails[]): Pose[] {
-  return POSES.filter((pose) => hasTwoDates(photos.filter((photo) => photo.pose === pose)));
+/**
+ * The oldest and latest photos of the first pose that has two dates, or of any poses when none
+ * has. Null without two dates. `photos` are latest first.
+ */
+export function getDefaultComparison(photos: readonly GalleryPhoto[]): Comparison | null {
+  const photosByPose = POSES.map((pose) => photos.filter((photo) => photo.pose === pose));
+  const candidates = [...photosByPose, photos].find(hasTwoDates);
+  const before = candidates?.at(-1);
+  const after = candidates?.[0];
+  return before && after ? { before, after } : null;
 }
 
 /** "Front photo, 2 June 2027" */

@@ -1,0 +1,87 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { FadeIn } from '../../../components/FadeIn';
+import type { IconName } from '../../../components/Icon';
+import { IconCircle } from '../../../components/IconCircle';
+import { getDisplayMinutes } from '../../../domain/durations';
+import type { Statistics } from '../../../domain/statistics';
+import { formatInteger } from '../../../domain/text';
+import { COMPACT_FONT_SCALE, spacing, type Tone } from '../../../theme';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+interface Stat {
+  label: string;
+  value: number;
+  icon: IconName;
+  tone: Tone;
+  isEstimate?: boolean;
+}
+
+function listStats(statistics: Statistics, hideBodyMetrics: boolean): Stat[] {
+  const { sessionCount, activeSec, calories, isCaloriesEstimated, activeWeeks } = statistics;
+  const averageMinutes = getDisplayMinutes(activeSec / sessionCount);
+  return [
+    { label: 'Sessions', value: sessionCount, icon: 'checkmark-done', tone: 'accent' },
+    { label: 'Minutes', value: getDisplayMinutes(activeSec), icon: 'time', tone: 'information' },
+    hideBodyMetrics
+      ? { label: 'Average min', value: averageMinutes, icon: 'hourglass', tone: 'warning' }
+      : {
+          label: 'Calories',
+          value: calories,
+          icon: 'flame',
+          tone: 'warning',
+          isEstimate: isCaloriesEstimated,
+        },
+    { label: 'Active weeks', value: activeWeeks.length, icon: 'leaf', tone: 'violet' },
+  ];
+}
+
+interface StatCardsProps {
+  statistics: Statistics;
+  hideBodyMetrics: boolean;
+}
+
+export function StatCards({ statistics, hideBodyMetrics }: StatCardsProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const flexBasis = fontScale > COMPACT_FONT_SCALE ? '100%' : '40%';
+  return (
+    <View style={styles.grid}>
+      {listStats(statistics, hideBodyMetrics).map(
+        ({ label, value, isEstimate, ...icon }, index) => (
+          <FadeIn key={label} index={index} style={[styles.cell, { flexBasis }]}>
+            <Card style={[styles.card, isNarrow && styles.narrowCard]}>
+              <IconCircle {...icon} size={isNarrow ? 28 : 40} />
+              <View
+                accessible
+                role="group"
+                aria-label={`${label}: ${formatInteger(value)}${isEstimate ? ', estimate' : ''}`}
+                style={styles.text}
+              >
+                <AppText
+                  variant={isNarrow ? 'section' : 'subheading'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                >
+                  {formatInteger(value)}
+                </AppText>
+                <AppText variant="caption">{isEstimate ? `${label} (estimate)` : label}</AppText>
+              </View>
+            </Card>
+          </FadeIn>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1 },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 14 },
+  narrowCard: { padding: spacing.sm, gap: spacing.xs },
+  text: { flex: 1 },
+});
