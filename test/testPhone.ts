@@ -19,7 +19,6 @@ import { loadAppRuntime } from '../src/services/appRuntime';
 import type { AppServices } from '../src/services/appServices';
 import { createApiBilling } from '../src/services/billing/apiBilling';
 import { buildEntitlement, buildProfile, buildStage } from './builders';
-import { createTestFileSharing } from './fileSharing';
 import { createTestPhotoFiles } from './photoFiles';
 import { createTestPhotoPicker } from './photoPicker';
 import { createSqlJsDriver } from './sqlJsDriver';
@@ -65,7 +64,7 @@ export function createTestPhone(options: TestPhoneOptions = {}) {
     createBilling: options.createBilling ?? createApiBilling,
     photoFiles: createTestPhotoFiles(),
     photoPicker: createTestPhotoPicker(),
-    fileSharing: createTestFileSharing(),
+    fileSharing: { shareArchive: jest.fn(), eraseArchive: jest.fn() },
     dateTimePicker: testDateTimePicker,
     openSettings: jest.fn(async () => undefined),
   } satisfies AppServices;

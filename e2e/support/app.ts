@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { API_URL } from './environment';
 import { PASSWORD, type Member } from './members';
@@ -52,4 +52,17 @@ export async function setPlaybackRate(page: Page, playbackRate: number): Promise
     (element: HTMLVideoElement, rate) => (element.playbackRate = rate),
     playbackRate,
   );
+}
+
+export function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function fillField(page: Page, name: string, text: string): Promise<void> {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Text on the top screen. Screens under it stay in the DOM, hidden. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
 }

@@ -25,7 +25,9 @@ const NAVIGATION_THEME = {
 const INITIAL_STATES: Record<AuthState['cause'], InitialState | undefined> = {
   launch: undefined,
   signed_in: { routes: [{ name: 'Tabs' }] },
-  signed_in_without_access: { routes: [{ name: 'Tabs' }, { name: 'Paywall' }] },
+  signed_in_without_access: {
+    routes: [{ name: 'Tabs' }, { name: 'Paywall', params: { isOnboarding: true } }],
+  },
   signed_out: { routes: [{ name: 'Welcome' }] },
   session_expired: { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] },
   account_deleted: { routes: [{ name: 'Welcome' }] },

@@ -1,3 +1,89 @@
+import { Formik } from 'formik';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Checkbox';
+import { FormFailure, showSubmitFailure } from '../../components/FormFailure';
+import { PasswordField } from '../../components/PasswordField';
+import { PinnedActions } from '../../components/PinnedActions';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useDialog } from '../../context/DialogContext';
+import { currentPasswordFormSchema } from '../../domain/authForms';
+import { useDeleteAccountMutation, useExportMutation } from '../../hooks/useAccountActions';
+import { useBillingMutation } from '../../hooks/useBilling';
+
 export function DeleteAccountScreen() {
-  return null;
+  const { confirm } = useDialog();
+  const deleteAccount = useDeleteAccountMutation();
+  const exportData = useExportMutation();
+  const billing = useBillingMutation();
+
+  const confirmDeletion = () =>
+    confirm({
+      title: 'Delete everything?',
+      message: "This can't be undone.",
+      icon: 'trash-outline',
+      confirmLabel: 'Delete for good',
+      cancelLabel: 'Keep my account',
+      isDestructive: true,
+    });
+
+  return (
+    <Formik
+      initialValues={{ password: '', deleteComments: false }}
+      validationSchema={currentPasswordFormSchema}
+      onSubmit={async (values, helpers) => {
+        if (!(await confirmDeletion())) return;
+        await deleteAccount
+          .mutateAsync(values)
+          .catch((error) => showSubmitFailure(error, values, helpers));
+      }}
+    >
+      {({ values, setFieldValue, submitForm }) => (
+        <ScrollScreen
+          header={<ScreenHeader title="Delete account" />}
+          footer={
+            <PinnedActions>
+              <FormFailure />
+              <Button
+                label="Delete my account"
+                variant="destructive"
+                isLoading={deleteAccount.isPending}
+                onPress={submitForm}
+              />
+            </PinnedActions>
+          }
+        >
+          <AppText color="body">
+            This erases your dates, workouts, notes, plans, measurements and photos, from Fernwell
+            and from your phones. Your comments stay, without your name.
+          </AppText>
+          <SettingsGroup title="Before you go">
+            <SettingsRow
+              icon="card"
+              label="Cancel your subscription"
+              description="Deleting your account doesn't stop store billing. Cancel it separately."
+              onPress={() => billing.mutate('openManagement')}
+            />
+            <SettingsRow
+              icon="download"
+              label="Export my data"
+              description="Keep a copy of everything, photos included."
+              isLoading={exportData.isPending}
+              onPress={exportData.mutate}
+            />
+          </SettingsGroup>
+          <PasswordField />
+          <Checkbox
+            label="Erase my comments too"
+            isChecked={values.deleteComments}
+            onChange={(isChecked) => setFieldValue('deleteComments', isChecked)}
+          />
+        </ScrollScreen>
+      )}
+    </Formik>
+  );
 }

@@ -1,7 +1,8 @@
 import type { Routes } from '../../navigation/route';
 
 export type PaywallParams = {
-  Paywall: undefined;
+  /** `isOnboarding` is true when the Paywall follows a sign-up or a sign-in. */
+  Paywall: { isOnboarding?: boolean } | undefined;
 };
 
 export const paywallRoutes: Routes<PaywallParams> = {
@@ -9,5 +10,6 @@ export const paywallRoutes: Routes<PaywallParams> = {
     path: 'subscribe',
     access: 'anyone',
     getComponent: () => require('./PaywallScreen').PaywallScreen,
+    options: { animation: 'slide_from_bottom' },
   },
 };

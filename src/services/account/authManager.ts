@@ -61,6 +61,7 @@ export async function loadAuthManager(
     await deviceDocuments.remove(CURRENT_USER);
     await services.tokenStorage.clear();
     await services.reminders.cancelAll();
+    services.fileSharing.eraseArchive();
   }
 
   async function finishErasures(userIds: string[]) {

@@ -1,0 +1,78 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { addCalendarDays, toCalendarDate } from '../../src/domain/calendarDates';
+import {
+  fillField,
+  getVisibleText,
+  pressButton,
+  setOffline,
+  signIn,
+  withDevPanel,
+} from '../support/app';
+import { inspectScreen } from '../support/inspectScreen';
+import { callApi, createEmail, createMember, getDemoMember, PASSWORD } from '../support/members';
+
+async function inspectText(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await inspectScreen(page, name);
+}
+
+test('welcome, sign-up and the first Paywall', async ({ page }) => {
+  await page.goto('/');
+  await inspectText(page, 'Coached sessions at home', 'auth-welcome');
+  await pressButton(page, 'Create my account');
+  await pressButton(page, 'Continue');
+  await inspectText(page, 'Enter your email.', 'auth-sign-up-errors');
+  await fillField(page, 'Email', createEmail());
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Continue');
+  await page.getByRole('radio', { name: /pregnant/ }).click();
+  await page.getByLabel('Due date').fill(addCalendarDays(toCalendarDate(new Date()), 138));
+  await inspectText(page, 'Where are you today?', 'auth-stage');
+  await pressButton(page, 'Continue');
+  await inspectText(page, 'We need your permission', 'auth-stage-consent');
+  await page.getByRole('checkbox').click();
+  await pressButton(page, 'Continue');
+  await inspectText(page, '€14.99', 'paywall-trial');
+});
+
+test('sign-in and password reset', async ({ page }) => {
+  await page.goto('/sign-in');
+  await fillField(page, 'Email', 'lea@example.com');
+  await fillField(page, 'Password', 'not her password');
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await inspectScreen(page, 'auth-sign-in-refused');
+  await pressButton(page, 'Forgot your password?');
+  await inspectText(page, 'It happens', 'auth-reset-email');
+  await pressButton(page, 'Send my code');
+  await fillField(page, 'Code', '4821');
+  await inspectScreen(page, 'auth-reset-code');
+  await fillField(page, 'Code', '482193');
+  await pressButton(page, 'Continue');
+  await inspectText(page, 'Choose a new password', 'auth-reset-password');
+});
+
+test('Profile', async ({ page }) => {
+  await page.goto('/profile');
+  await inspectText(page, 'Make the studio yours', 'account-visitor');
+  await signIn(page, await getDemoMember('pregnant'), '/profile');
+  await inspectText(page, 'My studio', 'account-profile');
+  await pressButton(page, 'Sign out');
+  await inspectText(page, 'Sign out?', 'account-sign-out');
+  await page.goto('/delete-account');
+  await inspectText(page, 'Before you go', 'account-delete');
+});
+
+test('a lapsed member with a long name', async ({ page }) => {
+  const member = await createMember({ displayName: 'Maria-Alexandrina Wolkenstein' });
+  await callApi('POST /dev/billing/events', { member, body: { type: 'expired' } });
+  await signIn(page, member);
+  await withDevPanel(page, () => page.getByRole('switch', { name: 'Refused purchase' }).click());
+  await pressButton(page, 'Subscribe');
+  await inspectText(page, "couldn't complete the purchase", 'paywall-refused');
+  await page.goto('/profile');
+  await expect(getVisibleText(page, 'Free trial ended')).toBeVisible();
+  await setOffline(page, true);
+  await inspectText(page, /offline/i, 'account-lapsed-offline');
+});

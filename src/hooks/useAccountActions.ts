@@ -1,0 +1,89 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useRequiredAccount } from '../context/AuthContext';
+import { useDialog } from '../context/DialogContext';
+import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
+import { toCalendarDate } from '../domain/calendarDates';
+import { formatCount } from '../domain/text';
+import type { Account } from '../services/account/account';
+import { deleteAccount, fetchUser, type AccountDeletionRequest } from '../services/api/accountApi';
+import { getErrorMessage } from '../services/api/apiError';
+import type { AppServices } from '../services/appServices';
+import { countQueuedPhotos, uploadQueuedPhotos } from '../services/photos/photoQueue';
+
+async function sendQueuedWrites(services: AppServices, account: Account): Promise<void> {
+  await account.sync.synchronize();
+  await uploadQueuedPhotos(services, account);
+}
+
+async function countUnsentWrites(account: Account): Promise<number> {
+  const { queuedCount, rejections } = await account.sync.getQueueSummary();
+  return queuedCount + rejections.length + (await countQueuedPhotos(account));
+}
+
+/** Sends queued writes first, and asks before discarding any that remain. */
+export function useSignOutMutation() {
+  const services = useServices();
+  const account = useRequiredAccount();
+  const { confirm } = useDialog();
+  const { showToast } = useToast();
+  return useMutation({
+    async mutationFn() {
+      // A failure to send shows in the count below.
+      await sendQueuedWrites(services, account).catch(() => undefined);
+      const unsentCount = await countUnsentWrites(account);
+      const isConfirmed = await confirm(
+        unsentCount === 0
+          ? {
+              title: 'Sign out?',
+              message: 'Everything is saved to your account, and will be removed from this phone.',
+              icon: 'log-out-outline',
+              confirmLabel: 'Sign out',
+            }
+          : {
+              title: 'Some changes would be lost',
+              message: `This phone has ${formatCount(unsentCount, 'change')} not yet saved to your account. Stay signed in and connect to keep everything.`,
+              icon: 'cloud-offline-outline',
+              confirmLabel: 'Sign out anyway',
+              cancelLabel: 'Stay signed in',
+              isDestructive: true,
+            },
+      );
+      if (isConfirmed) await services.auth.signOut();
+    },
+    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+  });
+}
+
+export function useExportMutation() {
+  const services = useServices();
+  const account = useRequiredAccount();
+  const { showToast } = useToast();
+  return useMutation({
+    async mutationFn() {
+      await sendQueuedWrites(services, account);
+      // The download bypasses axios, so this request refreshes an expired access token first.
+      await fetchUser(account.client);
+      await services.fileSharing.shareArchive({
+        url: `${services.apiUrl}/me/export`,
+        headers: { Authorization: `Bearer ${account.credentials.getTokens().accessToken}` },
+        fileName: `fernwell-${toCalendarDate(new Date())}.zip`,
+      });
+    },
+    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+  });
+}
+
+export function useDeleteAccountMutation() {
+  const { auth } = useServices();
+  const { client } = useRequiredAccount();
+  const { showToast } = useToast();
+  return useMutation({
+    async mutationFn(request: AccountDeletionRequest) {
+      await deleteAccount(client, request);
+      await auth.eraseDeletedAccount();
+      showToast({ message: 'Your account has been deleted. Take care.' });
+    },
+  });
+}

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { requireAccount, useAccount } from '../context/AuthContext';
+import { useServices } from '../context/ServicesContext';
+import type { Offer } from '../domain/models';
+import { fetchOffer } from '../services/api/billingApi';
+import { ENTITLEMENT } from '../services/billing/billing';
+import type { Collection } from '../services/database/documentStore';
+import { useCachedResource, type CachedResource } from './useCachedResource';
+
+const OFFER: Collection<Offer> = { name: 'offer', scope: 'device' };
+
+export type BillingAction = 'startTrial' | 'purchase' | 'restore' | 'openManagement';
+
+/** The price, and the operator's support and legal addresses. */
+export function useOfferQuery(): CachedResource<Offer> {
+  const { publicClient } = useServices();
+  const account = useAccount();
+  return useCachedResource({
+    collection: OFFER,
+    fetchDocument: () => account?.billing.getOffer() ?? fetchOffer(publicClient),
+  });
+}
+
+/** Runs one `Billing` call and stores the entitlement that it resolves with. */
+export function useBillingMutation() {
+  const account = useAccount();
+  return useMutation({
+    async mutationFn(action: BillingAction) {
+      const { billing, documents } = requireAccount(account);
+      const entitlement = await billing[action]();
+      await documents.put(ENTITLEMENT, entitlement);
+      return entitlement;
+    },
+  });
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { IconButton } from '../../components/IconButton';
+import { LEVEL_LABELS, STAGE_LABELS } from '../../domain/labels';
+import type { Profile, Stage } from '../../domain/models';
+import { getStageWeek } from '../../domain/stageWeeks';
+import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
+
+interface ProfileHeaderProps {
+  profile: Profile;
+  stage: Stage;
+  onEdit(): void;
+}
+
+export function ProfileHeader({ profile, stage, onEdit }: ProfileHeaderProps) {
+  const week = getStageWeek(stage, useNow());
+  return (
+    <View style={styles.header}>
+      <Avatar name={profile.displayName} size={64} tone="accent" />
+      <View style={styles.text}>
+        <AppText variant="heading" role="heading" numberOfLines={2}>
+          {profile.displayName}
+        </AppText>
+        <AppText variant="caption">
+          {week ? `${STAGE_LABELS[stage.stage]} · week ${week}` : LEVEL_LABELS[profile.level]}
+        </AppText>
+      </View>
+      <IconButton icon="create-outline" label="Edit profile" color="accent" onPress={onEdit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
+  text: { flex: 1 },
+});

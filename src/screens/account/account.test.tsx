@@ -1,0 +1,100 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp, renderApp } from '../../../test/renderApp';
+import { createTestPhone } from '../../../test/testPhone';
+import { fillField, pressButton } from '../../../test/userActions';
+
+const findWelcome = () => screen.findByRole('button', { name: 'Browse the sessions' });
+
+async function renderWithQueuedNote() {
+  const phone = createTestPhone();
+  const account = await phone.signIn();
+  await account.records.save('sessionNotes', [{ id: 'session', text: '6 kg' }]);
+  phone.server.addRoute('POST /sync', () => 'unreachable');
+  launchApp(phone, 'profile');
+  return phone;
+}
+
+test('"Hide weight and calories" is saved to the profile', async () => {
+  const { server } = await renderApp({ path: 'profile' });
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Hide weight and calories' }));
+
+  await waitFor(() =>
+    expect(server.records.list('profiles')).toMatchObject([{ hideBodyMetrics: true }]),
+  );
+});
+
+test('signing out returns to Welcome', async () => {
+  await renderApp({ path: 'profile' });
+
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+
+  expect(await findWelcome()).toBeOnTheScreen();
+});
+
+test('signing out warns about a change that could not be sent', async () => {
+  await renderWithQueuedNote();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 change not yet saved/)).toBeOnTheScreen();
+});
+
+test('the export is downloaded with the access token and shared', async () => {
+  const { server, services } = await renderApp({ path: 'profile' });
+  server.addRoute('GET /me', () => ({ body: server.state.user }));
+
+  await pressButton('Export my data');
+
+  await waitFor(() =>
+    expect(services.fileSharing.shareArchive).toHaveBeenCalledWith({
+      url: 'https://api.fernwell.example/me/export',
+      headers: { Authorization: 'Bearer fake-access-token' },
+      fileName: expect.stringMatching(/^fernwell-\d{4}-\d\d-\d\d\.zip$/),
+    }),
+  );
+});
+
+test('no export is made while a queued change would be missing from it', async () => {
+  const { services } = await renderWithQueuedNote();
+
+  await pressButton('Export my data');
+
+  await screen.findByText(/Check your connection and try again/);
+  expect(services.fileSharing.shareArchive).not.toHaveBeenCalled();
+});
+
+describe('account deletion', () => {
+  async function submitDeletion() {
+    await fillField('Password', 'her password');
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+  }
+
+  test("the account's database is erased", async () => {
+    const { server, services } = await renderApp({ path: 'delete-account' });
+    server.addRoute('DELETE /me', () => ({ status: 204 }));
+
+    await submitDeletion();
+
+    await findWelcome();
+    expect(services.sqlDriver.listDatabaseNames()).toEqual(['device.db']);
+  });
+
+  test('a wrong password is reported on its field', async () => {
+    const { server } = await renderApp({ path: 'delete-account' });
+    const body = {
+      code: 'validation_error',
+      message: '',
+      fieldErrors: { password: ['Wrong password.'] },
+    };
+    server.addRoute('DELETE /me', () => ({ status: 400, body }));
+
+    await submitDeletion();
+
+    expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+  });
+});

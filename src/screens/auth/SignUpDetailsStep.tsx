@@ -1,0 +1,77 @@
+import { useField, useFormikContext } from 'formik';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Checkbox } from '../../components/Checkbox';
+import { FormTextField } from '../../components/FormTextField';
+import { PinnedActions } from '../../components/PinnedActions';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { StagePicker } from '../../components/StagePicker';
+import type { StageFormValues } from '../../domain/stageForm';
+import { useOperatorLinks } from '../../hooks/useOperatorLinks';
+import { spacing } from '../../theme';
+import { SubmitButton } from './credentialFields';
+
+export function SignUpDetailsStep({ header }: { header: ReactNode }) {
+  const { values, isSubmitting } = useFormikContext<StageFormValues>();
+  const [consent, consentMeta, consentHelpers] = useField<boolean>('healthDataConsent');
+  const { openPrivacy } = useOperatorLinks();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // On a small phone, the errors of the date, the name and the consent are below the visible area.
+  const hasSubmittedStage = Boolean(consentMeta.touched && values.stage) && !isSubmitting;
+  useEffect(() => {
+    if (hasSubmittedStage) scrollRef.current?.scrollToEnd();
+  }, [hasSubmittedStage]);
+
+  return (
+    <ScrollScreen
+      header={header}
+      scrollRef={scrollRef}
+      footer={
+        <PinnedActions>
+          <SubmitButton label="Continue" />
+        </PinnedActions>
+      }
+    >
+      <View style={styles.titles}>
+        <AppText variant="title" role="heading">
+          Where are you today?
+        </AppText>
+        <AppText color="muted">{"We'll suggest sessions that suit you."}</AppText>
+      </View>
+      <StagePicker />
+      <FormTextField
+        name="displayName"
+        label="First name (optional)"
+        icon="person-outline"
+        autoComplete="given-name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <View style={styles.consent}>
+        <Checkbox
+          label="Fernwell may store my dates, workouts, measurements and photos."
+          isChecked={consent.value}
+          onChange={(isChecked) => consentHelpers.setValue(isChecked)}
+          error={consentMeta.touched ? consentMeta.error : undefined}
+        />
+        <Button
+          label="How we keep them private"
+          variant="text"
+          size="small"
+          style={styles.privacyLink}
+          onPress={openPrivacy}
+        />
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { gap: spacing.xxs },
+  consent: { marginBottom: -spacing.md },
+  privacyLink: { alignSelf: 'flex-start', marginLeft: 34, marginTop: -spacing.xs },
+});
