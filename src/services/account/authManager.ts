@@ -8,6 +8,7 @@ import type { AppServices } from '../appServices';
 import { ENTITLEMENT } from '../billing/billing';
 import type { Collection, DocumentStore } from '../database/documentStore';
 import { createEmitter, type Unsubscribe } from '../emitter';
+import { cancelReminders } from '../planning/planScheduler';
 import { openAccount, type Account, type AccountUser } from './account';
 import { eraseAccountStorage } from './accountStorage';
 
@@ -60,7 +61,7 @@ export async function loadAuthManager(
   async function clearSession() {
     await deviceDocuments.remove(CURRENT_USER);
     await services.tokenStorage.clear();
-    await services.reminders.cancelAll();
+    await cancelReminders(services);
     services.fileSharing.eraseArchive();
   }
 
