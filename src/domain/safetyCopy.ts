@@ -28,6 +28,21 @@ export const WARNING_SYMPTOMS: Record<WarningSymptomsKind, readonly string[]> = 
 export const IMPACT_GUIDANCE =
   'Running and jumping wait until 12 weeks after the birth, and until you have no leaking, heaviness or pain.';
 
+export const HEALTH_GUIDANCE: Record<WarningSymptomsKind, readonly string[]> = {
+  pregnancy: [
+    'Keep to an effort at which you can still talk. Drink water, stay cool and rest whenever you need to.',
+    'If your pregnancy has any complication, ask your midwife or doctor before you exercise.',
+  ],
+  postpartum: [
+    'Begin with recovery sessions, and keep to them until your postnatal check.',
+    IMPACT_GUIDANCE,
+  ],
+  loss: ['Rest for as long as you need, and ask your midwife or doctor when you can do more.'],
+};
+
+export const HEALTH_DISCLAIMER =
+  'Fernwell gives general exercise guidance. It doesn’t replace advice from your midwife or doctor.';
+
 export function getSafetyNotice(period: SafetyPeriod | null): { title: string; message: string } {
   if (period === 'pregnancy') {
     return {

@@ -5,14 +5,16 @@ import { getStageWeek, getWeekOpeningDate, type StageDates } from './stageWeeks'
 /** The opening date of each week-locked session, by session id. */
 export type SessionLocks = ReadonlyMap<string, CalendarDate>;
 
-const STAGE_BY_SCHEDULE: Record<Program['schedule'], StageName | null> = {
+export type DatedStageName = Exclude<StageName, 'general'>;
+
+const STAGE_BY_SCHEDULE: Record<Program['schedule'], DatedStageName | null> = {
   self_paced: null,
   pregnancy: 'pregnant',
   postpartum: 'postpartum',
 };
 
 /** The stage whose date unlocks the weeks of `program`; null for a self-paced program. */
-export function getRequiredStage(program: Program): StageName | null {
+export function getRequiredStage(program: Program): DatedStageName | null {
   return STAGE_BY_SCHEDULE[program.schedule];
 }
 

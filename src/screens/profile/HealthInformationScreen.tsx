@@ -1,3 +1,48 @@
+import { useState } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { WarningSymptoms } from '../../components/WarningSymptoms';
+import type { WarningSymptomsKind } from '../../domain/safety';
+import { HEALTH_DISCLAIMER, HEALTH_GUIDANCE } from '../../domain/safetyCopy';
+import { useStageQuery } from '../../hooks/useProfile';
+import { useWarningSymptomsKind } from '../../hooks/useSafety';
+
+const KIND_OPTIONS: { value: WarningSymptomsKind; label: string }[] = [
+  { value: 'pregnancy', label: 'In pregnancy' },
+  { value: 'postpartum', label: 'After a birth' },
+];
+
 export function HealthInformationScreen() {
-  return null;
+  const { isPending } = useStageQuery();
+  const ownKind = useWarningSymptomsKind();
+  const [chosenKind, setChosenKind] = useState<WarningSymptomsKind>('pregnancy');
+  const kind = ownKind ?? chosenKind;
+
+  return (
+    <ScrollScreen header={<ScreenHeader title="Health information" />}>
+      {!isPending && (
+        <>
+          {!ownKind && (
+            <SegmentedControl
+              role="tab"
+              label="Stage"
+              options={KIND_OPTIONS}
+              value={kind}
+              onChange={setChosenKind}
+            />
+          )}
+          <WarningSymptoms kind={kind} />
+          <SectionHeader title="Moving safely" />
+          {HEALTH_GUIDANCE[kind].map((paragraph) => (
+            <AppText key={paragraph}>{paragraph}</AppText>
+          ))}
+          <AppText variant="caption">{HEALTH_DISCLAIMER}</AppText>
+        </>
+      )}
+    </ScrollScreen>
+  );
 }

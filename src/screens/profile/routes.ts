@@ -4,6 +4,7 @@ import type { Routes } from '../../navigation/route';
 export type ProfileParams = {
   EditProfile: undefined;
   Stage: undefined;
+  EditStage: undefined;
   HealthInformation: undefined;
   FirstSessionSafety: { sessionId: string; programId?: string; kind: WarningSymptomsKind };
 };
@@ -18,6 +19,11 @@ export const profileRoutes: Routes<ProfileParams> = {
     path: 'profile/stage',
     access: 'member',
     getComponent: () => require('./StageScreen').StageScreen,
+  },
+  EditStage: {
+    path: 'profile/stage/edit',
+    access: 'member',
+    getComponent: () => require('./EditStageScreen').EditStageScreen,
   },
   HealthInformation: {
     path: 'health',

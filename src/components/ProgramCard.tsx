@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AUDIENCE_LABELS } from '../domain/labels';
+import { describeProgram, type ProgramSummary } from '../domain/programSummary';
+import { useHasAccess } from '../hooks/useEntitlement';
+import { colors, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { ProgressBar } from './ProgressBar';
+import { Thumbnail } from './Thumbnail';
+import { Touchable } from './Touchable';
+
+export const PROGRAM_CARD_HEIGHT = 196;
+
+interface ProgramCardProps {
+  summary: ProgramSummary;
+  overline?: string;
+  /** Replaces the audience tag. */
+  tag?: string;
+  /** Replaces opening Program detail. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ProgramCard({
+  summary,
+  overline,
+  tag = AUDIENCE_LABELS[summary.program.audience],
+  onPress,
+  style,
+}: ProgramCardProps) {
+  const navigation = useNavigation();
+  const hasAccess = useHasAccess();
+  const { program, state, progress } = summary;
+  const description = describeProgram(summary);
+  const labelParts = [program.title, overline, tag, description, !hasAccess && 'Locked'];
+  const openProgram = () => navigation.navigate('ProgramDetail', { programId: program.id });
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress ?? openProgram}
+      style={style}
+    >
+      <Thumbnail url={program.thumbUrl} hasScrim style={styles.card}>
+        <View style={styles.badges}>
+          <Badge tone="overlay" label={tag} />
+          {!hasAccess && <Badge tone="overlay" icon="lock-closed" label="Locked" />}
+          {hasAccess && state === 'completed' && (
+            <Badge tone="overlay" icon="checkmark-circle" label="Completed" />
+          )}
+        </View>
+        <View style={styles.text}>
+          {overline ? (
+            <AppText variant="overline" color="accent">
+              {overline}
+            </AppText>
+          ) : null}
+          <AppText variant="subheading">{program.title}</AppText>
+          <AppText variant="caption" color="body">
+            {description}
+          </AppText>
+          {state === 'active' && (
+            <ProgressBar
+              label={`${program.title} progress`}
+              progress={progress.percent / 100}
+              style={styles.progress}
+            />
+          )}
+        </View>
+      </Thumbnail>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    minHeight: PROGRAM_CARD_HEIGHT,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  text: { gap: spacing.xxs },
+  progress: { marginTop: spacing.xs },
+});

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+
+import { ContinueCard } from '../../components/ContinueCard';
+import { FadeIn } from '../../components/FadeIn';
+import { NextPlanCard } from '../../components/NextPlanCard';
+import { ProgramCard } from '../../components/ProgramCard';
+import { ProgramCelebration } from '../../components/ProgramCelebration';
+import { UnlockCard } from '../../components/UnlockCard';
+import { describeStageWeek, selectHomePrograms } from '../../domain/home';
+import type { ProgramsData } from '../../hooks/usePrograms';
+import { HERO_HEIGHT, NextSessionHero } from './NextSessionHero';
+import { ProgramCarousel } from './ProgramCarousel';
+import { StageLink } from './StageLink';
+import { StagePrompt } from './StagePrompt';
+import { TimeSuggestions } from './TimeSuggestions';
+
+const RECOMMENDED_PROGRAM_COUNT = 5;
+
+export function HomeSections({ data }: { data: ProgramsData }) {
+  const { summaries, context, logs } = data;
+  const { stage, now } = context;
+  const { current, otherActive, recommended } = useMemo(
+    () => selectHomePrograms(summaries, context),
+    [summaries, context],
+  );
+  const offeredProgram = current ? undefined : recommended[0];
+  const stageWeek = describeStageWeek(stage, now);
+
+  return (
+    <>
+      <UnlockCard />
+      {stage && <StagePrompt stage={stage} now={now} />}
+      <ContinueCard />
+      {current?.nextStep && (
+        <FadeIn>
+          <NextSessionHero summary={current} step={current.nextStep} tag={stageWeek?.title} />
+        </FadeIn>
+      )}
+      {offeredProgram && (
+        <FadeIn>
+          <ProgramCard
+            summary={offeredProgram}
+            overline={stage ? 'Your program to start' : 'A good place to start'}
+            tag={stageWeek?.title}
+            style={{ minHeight: HERO_HEIGHT }}
+          />
+        </FadeIn>
+      )}
+      <NextPlanCard />
+      <FadeIn index={1}>
+        <TimeSuggestions context={context} logs={logs} />
+      </FadeIn>
+      {stage && <StageLink stage={stage} now={now} />}
+      <ProgramCarousel title="Your programs" summaries={otherActive} />
+      <ProgramCarousel
+        title="Programs for you"
+        summaries={recommended
+          .filter((summary) => summary !== offeredProgram)
+          .slice(0, RECOMMENDED_PROGRAM_COUNT)}
+      />
+      <ProgramCelebration data={data} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { FormikProvider, type FormikContextType } from 'formik';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { PinnedActions } from '../../components/PinnedActions';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollScreen } from '../../components/ScrollScreen';
+
+interface FormScreenProps<Values> {
+  title: string;
+  form: FormikContextType<Values>;
+  children: ReactNode;
+}
+
+/** A scrolling form with a pinned Save button. */
+export function FormScreen<Values>({ title, form, children }: FormScreenProps<Values>) {
+  return (
+    <FormikProvider value={form}>
+      <ScrollScreen
+        header={<ScreenHeader title={title} />}
+        footer={
+          <PinnedActions>
+            <Button label="Save" isLoading={form.isSubmitting} onPress={form.submitForm} />
+          </PinnedActions>
+        }
+      >
+        {children}
+      </ScrollScreen>
+    </FormikProvider>
+  );
+}
