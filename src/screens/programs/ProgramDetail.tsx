@@ -81,7 +81,7 @@ export function ProgramDetail({ data, summary }: { data: ProgramsData; summary: 
       <>
         <IconButton
           icon="calendar-outline"
-          label="Plan this program"
+          label="Plan my program"
           size={sizes.button}
           onPress={() => setOpenSheet('plan')}
           style={styles.planButton}
