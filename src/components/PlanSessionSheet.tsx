@@ -48,6 +48,7 @@ interface PlanSessionSheetProps {
   /** The plan to edit; without it a new one is made. */
   plan?: PlannedSession;
   initialDate?: CalendarDate;
+  /** Called once the sheet has left the screen after a save. */
   onSaved?: (date: CalendarDate) => void;
 }
 
@@ -109,16 +110,15 @@ function PlanForm(props: PlanFormProps) {
           preferences: plan ? undefined : { ...preferences, time, reminderMin, isInCalendar },
           successMessage: `${plan ? 'Plan updated' : 'Planned'}: ${formatPlanTime(at, uses24HourClock, now)}`,
         },
-        {
-          onSuccess() {
-            onClose();
-            props.onSaved?.(date);
-          },
-          onError: () => setSubmitting(false),
-        },
+        { onSuccess: onClose, onError: () => setSubmitting(false) },
       );
     },
   });
+
+  function handleDismissed() {
+    props.onDismissed();
+    if (savePlans.isSuccess) props.onSaved?.(values.date);
+  }
 
   const error = errors.date ?? errors.time;
   const isReminderTooLate =
@@ -131,7 +131,7 @@ function PlanForm(props: PlanFormProps) {
     <Sheet
       isVisible={props.isVisible}
       onClose={onClose}
-      onDismissed={props.onDismissed}
+      onDismissed={handleDismissed}
       title={plan ? 'Change this plan' : 'Plan this session'}
       subtitle={`${session.title} · ${formatMinutes(session.durationSec)}${lockText}`}
       footer={<Button label="Save plan" isLoading={isSubmitting} onPress={() => handleSubmit()} />}

@@ -1,4 +1,9 @@
-import { formatClockTime, formatRelativeDay } from './dateFormats';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import { addCalendarDays, type CalendarDate, DAYS_PER_WEEK, toLocalDate } from './calendarDates';
+import { formatClockTime, formatRelativeDay, formatShortDate } from './dateFormats';
 
 /** `ok` also covers a part that was not asked for. */
 export type DeviceOutcome = 'ok' | 'denied' | 'failed';
@@ -32,4 +37,15 @@ export function describeSkippedParts({ calendar, reminder }: SaveOutcome): strin
 /** "Today 18:30", "Friday 08:00" or "20 Jan 8:00 am" */
 export function formatPlanTime(at: Date | string, uses24HourClock: boolean, now: Date): string {
   return `${formatRelativeDay(at, now)} ${formatClockTime(at, uses24HourClock)}`;
+}
+
+/** "11 – 17 January" or "28 Jun – 4 Jul", with the year when it is not the current one. */
+export function formatWeekRange(weekStart: CalendarDate, now: Date): string {
+  const firstDay = toLocalDate(weekStart);
+  const lastDay = toLocalDate(addCalendarDays(weekStart, DAYS_PER_WEEK - 1));
+  if (!isSameMonth(firstDay, lastDay)) {
+    return `${formatShortDate(firstDay)} – ${formatShortDate(lastDay, now)}`;
+  }
+  const lastDayPattern = isSameYear(lastDay, now) ? 'd MMMM' : 'd MMMM yyyy';
+  return `${firstDay.getDate()} – ${format(lastDay, lastDayPattern)}`;
 }

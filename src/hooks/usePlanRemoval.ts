@@ -1,11 +1,38 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { requireAccount, useAccount } from '../context/AuthContext';
 import { useDialog } from '../context/DialogContext';
 import { useToast } from '../context/ToastContext';
+import type { PlannedSession } from '../domain/models';
 import { listPendingProgramPlans, listPregnancyPlans } from '../domain/plans';
 import { formatCount } from '../domain/text';
+import { deletePlan } from '../services/planning/planScheduler';
 import { useCatalogueQuery } from './useCatalogue';
-import { usePlanEntriesQuery } from './usePlans';
+import { usePlanEntriesQuery, usePlanningContext } from './usePlans';
 import { useRemoveRecordsMutation } from './useRecords';
+
+/** Deletes one plan, and offers Undo in a toast. */
+export function useDeletePlanMutation() {
+  const context = usePlanningContext();
+  const { showToast } = useToast();
+  const showFailure = (message: string) => showToast({ kind: 'error', message });
+
+  return useMutation({
+    mutationFn(plan: PlannedSession) {
+      if (!context) throw new Error('Deleting a plan requires an account and a loaded catalogue');
+      return deletePlan(context, plan);
+    },
+    onSuccess: (restorePlan) =>
+      showToast({
+        message: 'Plan deleted',
+        action: {
+          label: 'Undo',
+          onPress: () => restorePlan().catch(() => showFailure("The plan couldn't be restored.")),
+        },
+      }),
+    onError: () => showFailure("The plan couldn't be deleted. Try again."),
+  });
+}
 
 /** Returns a function that asks whether to remove a program's pending plans, when it has any. */
 export function useOfferProgramPlanRemoval(): (programId: string) => Promise<void> {

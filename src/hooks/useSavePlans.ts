@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
@@ -9,6 +9,7 @@ import type { Collection } from '../services/database/documentStore';
 import { savePlans } from '../services/planning/planScheduler';
 import { useDocumentQuery } from './useDocuments';
 import { usePlanningContext } from './usePlans';
+import { REMINDER_PERMISSION_KEY } from './useReminderPermission';
 
 const PLAN_PREFERENCES: Collection<PlanPreferences> = { name: 'planPreferences', scope: 'account' };
 
@@ -32,6 +33,7 @@ export function useSavePlansMutation() {
   const context = usePlanningContext();
   const { openSettings } = useServices();
   const { showToast } = useToast();
+  const queryClient = useQueryClient();
 
   return useMutation({
     async mutationFn({ plans, isInCalendar, preferences }: SavePlansRequest) {
@@ -40,6 +42,7 @@ export function useSavePlansMutation() {
       return savePlans(context, plans, isInCalendar);
     },
     onSuccess(outcome, { successMessage }) {
+      void queryClient.invalidateQueries({ queryKey: REMINDER_PERMISSION_KEY });
       const skippedParts = describeSkippedParts(outcome);
       if (!skippedParts) return showToast({ message: successMessage });
       const isDenied = Object.values(outcome).includes('denied');

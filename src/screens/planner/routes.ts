@@ -1,7 +1,9 @@
 import type { Routes } from '../../navigation/route';
 
+/** Each `date` is a calendar date, YYYY-MM-DD. */
 export type PlannerParams = {
   Planner: { date?: string } | undefined;
+  ChooseSession: { date?: string };
 };
 
 export const plannerRoutes: Routes<PlannerParams> = {
@@ -9,5 +11,9 @@ export const plannerRoutes: Routes<PlannerParams> = {
     path: 'planner',
     access: 'anyone',
     getComponent: () => require('./PlannerScreen').PlannerScreen,
+  },
+  ChooseSession: {
+    access: 'member',
+    getComponent: () => require('./ChooseSessionScreen').ChooseSessionScreen,
   },
 };

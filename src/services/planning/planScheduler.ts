@@ -6,7 +6,7 @@ import { listPlanEntries, type PlanInput } from '../../domain/plans';
 import type { Account } from '../account/account';
 import type { AppServices } from '../appServices';
 import { ENTITLEMENT } from '../billing/billing';
-import { reconcileCalendar, setCalendarLinks } from './calendarEvents';
+import { CALENDAR_LINKS, reconcileCalendar, setCalendarLinks } from './calendarEvents';
 import { planningMutex } from './planningMutex';
 
 export interface PlanningContext {
@@ -77,6 +77,21 @@ export async function savePlans(
   return {
     reminder: hasReminder && hasReminderFailure ? 'failed' : reminder,
     calendar: planIds.some((id) => failedCalendarPlanIds.includes(id)) ? 'failed' : calendar,
+  };
+}
+
+/** Deletes `plan`, and resolves with a function that restores it with its calendar event. */
+export async function deletePlan(
+  context: PlanningContext,
+  plan: PlannedSession,
+): Promise<() => Promise<void>> {
+  const { records, documents } = context.account;
+  const link = await documents.get(CALENDAR_LINKS, plan.id);
+  await records.remove('plannedSessions', [plan.id]);
+  return async () => {
+    await records.save('plannedSessions', [plan]);
+    await setCalendarLinks(documents, [plan.id], link?.isEnabled ?? false);
+    await reconcilePlans(context);
   };
 }
 

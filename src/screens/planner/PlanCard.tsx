@@ -1,0 +1,113 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { SessionCard } from '../../components/SessionCard';
+import { toCalendarDate } from '../../domain/calendarDates';
+import { formatClockTime, formatShortDate } from '../../domain/dateFormats';
+import { formatMinutes } from '../../domain/durations';
+import type { PlanEntry } from '../../domain/plans';
+import { useLocale } from '../../hooks/useLocale';
+import { useNow } from '../../hooks/useNow';
+import { useSessionLocks } from '../../hooks/useSessionLocks';
+import { sizes } from '../../theme';
+import { SwipeableRow, type SwipeAction } from './SwipeableRow';
+import type { PlanActions } from './usePlanActions';
+
+interface PlanCardProps {
+  entry: PlanEntry;
+  actions: PlanActions;
+}
+
+/** `lateOpeningDate` is set when the session opens after its plan, as after a change of due date. */
+function describeStatus({ session, status }: PlanEntry, lateOpeningDate: string | null): string {
+  if (status === 'done') return 'Done';
+  if (!session.published) return 'No longer available';
+  if (lateOpeningDate) return `Opens ${formatShortDate(lateOpeningDate)}`;
+  return status === 'missed' ? 'Missed' : formatMinutes(session.durationSec);
+}
+
+export function PlanCard({ entry, actions }: PlanCardProps) {
+  const { plan, session, status } = entry;
+  const { uses24HourClock } = useLocale();
+  const opensOn = useSessionLocks().get(session.id);
+  const lateOpeningDate = opensOn && opensOn > toCalendarDate(plan.at) ? opensOn : null;
+
+  const doneAction: SwipeAction = {
+    label: 'Done',
+    icon: 'checkmark',
+    onPress: () => actions.markDone(entry),
+  };
+  const deleteAction: SwipeAction = {
+    label: 'Delete',
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () => actions.deletePlan(entry),
+  };
+  const swipeActions = status === 'done' ? [deleteAction] : [doneAction, deleteAction];
+
+  return (
+    <SwipeableRow actions={swipeActions}>
+      <SessionCard
+        session={session}
+        detail={`${formatClockTime(plan.at, uses24HourClock)} · ${describeStatus(entry, lateOpeningDate)}`}
+        onPress={() => actions.openMenu(entry)}
+        accessibilityActions={swipeActions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          swipeActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+        trailing={
+          <MainAction entry={entry} actions={actions} isLocked={lateOpeningDate !== null} />
+        }
+      />
+    </SwipeableRow>
+  );
+}
+
+function MainAction({ entry, actions, isLocked }: PlanCardProps & { isLocked: boolean }) {
+  const { plan, session, status } = entry;
+  const isDue = toCalendarDate(plan.at) <= toCalendarDate(useNow());
+
+  if (status === 'done') {
+    return (
+      <View style={styles.doneMark}>
+        <Icon name="checkmark-circle" size={24} color="accent" />
+      </View>
+    );
+  }
+  if (session.published && (status === 'missed' || isLocked)) {
+    return (
+      <Button
+        variant="tinted"
+        size="small"
+        label="Move it"
+        accessibilityLabel={`Move it: ${session.title}`}
+        onPress={() => actions.editPlan(entry)}
+      />
+    );
+  }
+  if (session.published && isDue) {
+    return (
+      <IconButton
+        icon="play"
+        variant="accent"
+        label={`Play ${session.title}`}
+        onPress={() => actions.playPlan(entry)}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      variant="plain"
+      color="muted"
+      label={`Options for ${session.title}`}
+      onPress={() => actions.openMenu(entry)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  doneMark: { width: sizes.touchTarget, alignItems: 'center' },
+});
