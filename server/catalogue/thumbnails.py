@@ -28,7 +28,7 @@ def store_thumbnail(source: Path | IO[bytes]) -> str:
 
 def encode_webp(image: Image.Image) -> bytes:
     buffer = BytesIO()
-    image.save(buffer, "WEBP", quality=85, method=1)
+    image.save(buffer, "WEBP", quality=85, method=2)
     return buffer.getvalue()
 
 

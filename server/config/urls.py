@@ -1,6 +1,7 @@
-from django.contrib import admin
+
 from django.urls import include, path
 
+from console.site import site
 from core.views import HealthView
 
 urlpatterns = [
@@ -12,7 +13,7 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("billing.urls")),
     path("health", HealthView.as_view()),
-    path("console/", admin.site.urls),
+    path("console/", site.urls),
 ]
 
 handler400 = "core.views.handle_bad_request"

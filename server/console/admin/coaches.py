@@ -1,0 +1,34 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Count, QuerySet
+from django.http import HttpRequest
+
+from catalogue.models import Coach
+from console.admin.base import ConsoleModelAdmin
+
+
+class CoachAdmin(ConsoleModelAdmin):
+    fieldsets = [
+        (
+            None,
+            {
+                "fields": ["name", "qualifications"],
+                "description": "Members see both on every session that this coach leads.",
+            },
+        )
+    ]
+    list_display = ["name", "qualifications", "get_session_count"]
+    ordering = ["name"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Coach]:
+        coaches: QuerySet[Coach] = super().get_queryset(request)
+        return coaches.annotate(session_count=Count("sessions"))
+
+    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        has_sessions = obj is not None and obj.sessions.exists()
+        return not has_sessions and super().has_delete_permission(request)
+
+    @admin.display(description="Sessions", ordering="session_count")
+    def get_session_count(self, coach: Any) -> int:
+        return int(coach.session_count)

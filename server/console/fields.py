@@ -1,0 +1,83 @@
+"""Form fields that read values as people type them, in the console's forms and in spreadsheets."""
+
+import re
+from typing import Any
+
+from django import forms
+from django.core.exceptions import ValidationError
+from django.core.files.uploadedfile import UploadedFile
+from PIL import Image
+
+from catalogue.models import MAX_MET, MIN_MET
+from catalogue.upload_files import format_duration
+
+MAX_PICTURE_MEGABYTES = 15
+MAX_PICTURE_MEGAPIXELS = 50
+PICTURE_FORMATS = ["JPEG", "PNG", "WEBP"]
+
+
+class MetField(forms.FloatField):
+    widget = forms.TextInput(attrs={"inputmode": "decimal", "size": 6})
+
+    def __init__(self, **kwargs: Any) -> None:
+        message = f"Enter a number from {MIN_MET} to {MAX_MET}, such as 3.5."
+        super().__init__(
+            required=False,
+            min_value=MIN_MET,
+            max_value=MAX_MET,
+            error_messages=dict.fromkeys(["invalid", "min_value", "max_value"], message),
+            **kwargs,
+        )
+
+    def to_python(self, value: Any) -> float | None:
+        return super().to_python(str(value or "").strip().replace(",", "."))
+
+
+class TimestampField(forms.Field):
+    """A position in a video, typed as minutes:seconds and cleaned to seconds."""
+
+    widget = forms.TextInput(attrs={"placeholder": "0:00", "size": 6})
+
+    def prepare_value(self, value: Any) -> Any:
+        return format_duration(value) if isinstance(value, int) else value
+
+    def to_python(self, value: Any) -> int | None:
+        text = str(value or "").strip()
+        if not text:
+            return None
+        match = re.fullmatch(r"([0-9]{1,2}):([0-5][0-9])", text)
+        if not match:
+            raise ValidationError("Enter minutes and seconds, such as 2:30.")
+        return int(match[1]) * 60 + int(match[2])
+
+    def has_changed(self, initial: Any, data: Any) -> bool:
+        return (self.prepare_value(initial) or "") != (data or "").strip()
+
+
+class PictureField(forms.FileField):
+    widget = forms.FileInput(attrs={"accept": "image/jpeg,image/png,image/webp"})
+
+    def validate(self, value: UploadedFile | None) -> None:
+        super().validate(value)
+        if value is None:
+            return
+        if (value.size or 0) > MAX_PICTURE_MEGABYTES * 1024**2:
+            raise ValidationError(f"This picture is larger than {MAX_PICTURE_MEGABYTES} MB.")
+        too_many_pixels = ValidationError(
+            f"This picture has more than {MAX_PICTURE_MEGAPIXELS} megapixels."
+        )
+        try:
+            with Image.open(value, formats=PICTURE_FORMATS) as image:
+                if image.width * image.height > MAX_PICTURE_MEGAPIXELS * 1_000_000:
+                    raise too_many_pixels
+                image.load()
+        except Image.DecompressionBombError as error:
+            raise too_many_pixels from error
+        except (OSError, SyntaxError, ValueError) as error:
+            raise ValidationError("Choose a JPEG, PNG or WebP picture.") from error
+
+
+class YesNoField(forms.NullBooleanField):
+    """Two radio buttons, with neither selected until a coach answers."""
+
+    widget = forms.RadioSelect(choices=[(True, "Yes"), (False, "No")])

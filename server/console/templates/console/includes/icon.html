@@ -1,0 +1,1 @@
+{% load static %}<svg class="icon" aria-hidden="true"><use href="{% static 'console/icons.svg' %}#{{ name }}"></use></svg>
