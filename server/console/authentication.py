@@ -1,9 +1,13 @@
 from typing import Any
 
-from django.contrib.admin.forms import AdminAuthenticationForm, AdminPasswordChangeForm
+from django.contrib.admin.forms import AdminAuthenticationForm
+from django.contrib.auth.views import PasswordChangeView
+from django.contrib.messages.views import SuccessMessageMixin
 from django.core.exceptions import ValidationError
+from django.http import HttpRequest, HttpResponse
+from django.urls import reverse_lazy
 
-from accounts.models import User, UserManager
+from accounts.models import UserManager
 from accounts.tokens import end_all_device_sessions
 from core.rate_limits import (
     RateLimitedError,
@@ -14,6 +18,7 @@ from core.rate_limits import (
 
 
 class ConsoleSignInForm(AdminAuthenticationForm):
+    request: HttpRequest
     error_messages = {
         **AdminAuthenticationForm.error_messages,
         "invalid_login": "That email and password don’t match a coach’s account.",
@@ -33,8 +38,12 @@ class ConsoleSignInForm(AdminAuthenticationForm):
         return cleaned_data
 
 
-class ConsolePasswordChangeForm(AdminPasswordChangeForm):
-    def save(self, commit: bool = True) -> User:
-        user: User = super().save(commit)
-        end_all_device_sessions(user=user)
-        return user
+class ConsolePasswordChangeView(SuccessMessageMixin, PasswordChangeView):  # type: ignore[type-arg]
+    title = "Change your password"
+    success_url = reverse_lazy("admin:index")
+    success_message = "Your password is changed."
+
+    def form_valid(self, form: Any) -> HttpResponse:
+        response = super().form_valid(form)
+        end_all_device_sessions(user=form.user)
+        return response

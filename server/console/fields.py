@@ -29,7 +29,7 @@ class MetField(forms.FloatField):
             **kwargs,
         )
 
-    def to_python(self, value: Any) -> float | None:
+    def to_python(self, value: Any) -> Any:
         return super().to_python(str(value or "").strip().replace(",", "."))
 
 
@@ -57,7 +57,7 @@ class TimestampField(forms.Field):
 class PictureField(forms.FileField):
     widget = forms.FileInput(attrs={"accept": "image/jpeg,image/png,image/webp"})
 
-    def validate(self, value: UploadedFile | None) -> None:
+    def validate(self, value: "UploadedFile[bytes] | None") -> None:
         super().validate(value)
         if value is None:
             return

@@ -1,12 +1,12 @@
 from typing import Any
 
 from django.contrib.admin import AdminSite
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, URLResolver, path
 
-from console.authentication import ConsolePasswordChangeForm, ConsoleSignInForm
+from console.authentication import ConsolePasswordChangeView, ConsoleSignInForm
 from console.permissions import can_edit_content
 from console.views import comments, dashboard, spreadsheets, uploads
 
@@ -17,7 +17,6 @@ class ConsoleSite(AdminSite):
     site_url = None
     empty_value_display = "–"
     login_form = ConsoleSignInForm
-    password_change_form = ConsolePasswordChangeForm
 
     def has_permission(self, request: HttpRequest) -> bool:
         return can_edit_content(request)
@@ -26,6 +25,11 @@ class ConsoleSite(AdminSite):
         self, request: HttpRequest, extra_context: dict[str, Any] | None = None
     ) -> TemplateResponse:
         return super().index(request, dashboard.build_dashboard_context())
+
+    def password_change(  # type: ignore[override]
+        self, request: HttpRequest, extra_context: dict[str, Any] | None = None
+    ) -> HttpResponseBase:
+        return ConsolePasswordChangeView.as_view()(request)
 
     def app_index(  # type: ignore[override]
         self, request: HttpRequest, app_label: str, extra_context: dict[str, Any] | None = None

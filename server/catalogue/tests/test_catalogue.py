@@ -169,3 +169,11 @@ def test_session_detail_exists_once_published(anonymous_client, status, status_c
     session = SessionFactory(status=status)
 
     assert anonymous_client.get(f"/sessions/{session.id}").status_code == status_code
+
+
+def test_session_detail_counts_visible_comments(anonymous_client, user):
+    session = SessionFactory()
+    for status in ["visible", "visible", "hidden"]:
+        session.comments.create(author=user, text="Thank you!", status=status)
+
+    assert anonymous_client.get(f"/sessions/{session.id}").json()["commentCount"] == 2

@@ -1,17 +1,8 @@
-from io import BytesIO
-
 from django.core.files.storage import default_storage
-from PIL import ExifTags, Image
+from PIL import Image
 
+from catalogue.tests.media import create_jpeg
 from catalogue.thumbnails import store_thumbnail
-
-
-def create_jpeg(color="green"):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Make] = "Phone"
-    buffer = BytesIO()
-    Image.new("RGB", (300, 400), color).save(buffer, "JPEG", exif=exif)
-    return buffer
 
 
 def open_stored_image(name):

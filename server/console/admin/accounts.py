@@ -24,7 +24,6 @@ from training.models import DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH
 from training.services import create_profile_records
 
 
-
 class AccountForm(forms.ModelForm[User]):
     grant_end_date = forms.DateField(
         label="Free access until",
@@ -123,7 +122,7 @@ class AccountAdmin(ConsoleModelAdmin):
     @admin.display(description="Access")
     def render_access(self, user: User) -> str:
         entitlement = getattr(user, "entitlement", None) or Entitlement()
-        label = entitlement.status.label
+        label = str(entitlement.status.label)
         if entitlement.has_access:
             label = f"{label} until {entitlement.access_ends_at:%d %b %Y}"
         return render_badge(entitlement.status, label)

@@ -41,7 +41,9 @@ class ConsoleModelAdmin(ContentPermissionsMixin, admin.ModelAdmin):  # type: ign
 
 class CatalogueItemForm(forms.ModelForm):  # type: ignore[type-arg]
     picture = PictureField(
-        label="New picture", required=False, help_text="JPEG, PNG or WebP. It is cropped to 16:9, around its centre."
+        label="New picture",
+        required=False,
+        help_text="JPEG, PNG or WebP. It is cropped to 16:9, around its centre.",
     )
 
 

@@ -7,7 +7,6 @@ from django.db.models import Count, Max, QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.template.defaultfilters import pluralize
 
-from catalogue.choices import PublicationStatus
 from catalogue.models import MAX_PROGRAM_WEEK, CatalogueItem, Program, Session
 from catalogue.publishing import get_max_week, publish_programs, replace_program_entries
 from catalogue.thumbnails import get_list_url

@@ -2,13 +2,20 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.core.exceptions import ValidationError
 from django.db.models import OuterRef, QuerySet, Subquery
 from django.http import HttpRequest, HttpResponse
 
 from catalogue.choices import Equipment, UploadStatus
 from catalogue.ffmpeg import PREVIEW_FILE_NAME
-from catalogue.models import MAX_DURATION_SEC, CatalogueItem, Chapter, Coach, Program, Session, VideoUpload
+from catalogue.models import (
+    MAX_DURATION_SEC,
+    CatalogueItem,
+    Chapter,
+    Coach,
+    Program,
+    Session,
+    VideoUpload,
+)
 from catalogue.playback import sign_video_path
 from catalogue.publishing import get_missing_session_fields, get_session_errors, publish_sessions
 from catalogue.upload_files import format_duration
@@ -51,7 +58,7 @@ class ChapterForm(forms.ModelForm[Chapter]):
     start_sec = TimestampField(label="Starts at")
 
 
-class ChapterFormSet(forms.BaseInlineFormSet[Chapter, Session, ChapterForm]):
+class ChapterFormSet(forms.BaseInlineFormSet[Chapter, Session, forms.ModelForm[Chapter]]):
     def clean(self) -> None:
         super().clean()
         duration_sec = self.instance.duration_sec or MAX_DURATION_SEC

@@ -106,6 +106,6 @@ class SessionIndex:
             raise ValidationError(f"No uploaded video is named “{file_name}”. Upload it first.")
         if len(sessions) > 1:
             raise ValidationError(
-                f"{len(sessions)} videos are named “{file_name}”. Add the Session ID from an export."
+                f"{len(sessions)} videos are named “{file_name}”. Give its Session ID."
             )
         return sessions[0]

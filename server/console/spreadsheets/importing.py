@@ -47,9 +47,12 @@ class ImportPlan:
     @property
     def summary(self) -> str:
         counts = {"session": len(self.sessions), "program": len(self.entries_by_program_id)}
-        return " and ".join(
-            f"{count} {noun}{pluralize(count)}" for noun, count in counts.items() if count
-        ) or "nothing"
+        return (
+            " and ".join(
+                f"{count} {noun}{pluralize(count)}" for noun, count in counts.items() if count
+            )
+            or "nothing"
+        )
 
 
 @transaction.atomic

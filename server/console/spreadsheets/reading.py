@@ -45,7 +45,7 @@ class Spreadsheet:
     notices: list[str] = field(default_factory=list)
 
 
-def read_spreadsheet(file: UploadedFile) -> Spreadsheet:
+def read_spreadsheet(file: "UploadedFile[bytes]") -> Spreadsheet:
     if (file.size or 0) > MAX_FILE_MEGABYTES * 1024**2:
         raise SpreadsheetError(f"This file is larger than {MAX_FILE_MEGABYTES} MB.")
     extension = PurePath(file.name or "").suffix.lower()
@@ -60,7 +60,7 @@ def read_spreadsheet(file: UploadedFile) -> Spreadsheet:
     return spreadsheet
 
 
-def read_workbook(file: UploadedFile) -> Spreadsheet:
+def read_workbook(file: "UploadedFile[bytes]") -> Spreadsheet:
     spreadsheet = Spreadsheet()
     has_header = False
     try:
@@ -69,7 +69,7 @@ def read_workbook(file: UploadedFile) -> Spreadsheet:
             raise SpreadsheetError(f"This workbook unpacks to over {MAX_UNZIPPED_MEGABYTES} MB.")
         for sheet in openpyxl.load_workbook(file, read_only=True, data_only=True).worksheets:
             # Some programs write a wrong sheet size, which read-only mode would trust.
-            sheet.reset_dimensions()  # type: ignore[attr-defined]
+            sheet.reset_dimensions()
             records = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
             if add_table(spreadsheet, records, location_prefix=f"{sheet.title}, row"):
                 has_header = True
@@ -84,7 +84,7 @@ def read_workbook(file: UploadedFile) -> Spreadsheet:
     return spreadsheet
 
 
-def read_csv(file: UploadedFile) -> Spreadsheet:
+def read_csv(file: "UploadedFile[bytes]") -> Spreadsheet:
     try:
         text = file.read().decode("utf-8-sig")
     except UnicodeDecodeError as error:

@@ -1,12 +1,12 @@
 import uuid
 from datetime import datetime
-from django.utils.timesince import timesince
 from typing import Any
 
 from django import template
 from django.urls import reverse
 from django.utils.html import format_html
 from django.utils.text import get_text_list
+from django.utils.timesince import timesince
 
 from catalogue import thumbnails
 from catalogue.upload_files import format_duration

@@ -31,7 +31,9 @@ class ReplyForm(forms.Form):
         return text
 
 
-def show_queue(request: HttpRequest, queue_name: str = "reported", **extra_context: Any) -> HttpResponse:
+def show_queue(
+    request: HttpRequest, queue_name: str = "reported", **extra_context: Any
+) -> HttpResponse:
     queues = get_comment_queues()
     if queue_name not in queues:
         raise Http404
@@ -43,7 +45,9 @@ def show_queue(request: HttpRequest, queue_name: str = "reported", **extra_conte
 
 def redirect_to_queue(request: HttpRequest) -> HttpResponse:
     queue_name = request.POST.get("queue")
-    return redirect("admin:comments", queue_name if queue_name in get_comment_queues() else "reported")
+    return redirect(
+        "admin:comments", queue_name if queue_name in get_comment_queues() else "reported"
+    )
 
 
 @require_POST

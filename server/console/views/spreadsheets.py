@@ -44,7 +44,9 @@ def render_preview(request: HttpRequest, rows: list[Row], plan: ImportPlan) -> H
         "errors": plan.errors[:MAX_LISTED_ROW_COUNT],
         "changes": plan.changes[:MAX_LISTED_ROW_COUNT],
         # The confirmation carries the rows back, so the server keeps nothing between the steps.
-        "signed_rows": signing.dumps([asdict(row) for row in rows], salt=SIGNING_SALT, compress=True),
+        "signed_rows": signing.dumps(
+            [asdict(row) for row in rows], salt=SIGNING_SALT, compress=True
+        ),
     }
     return render(request, "console/import_preview.html", context)
 
