@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useReducer, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -74,6 +74,10 @@ function MountedSheet({
     closeHandlerRef.current = dialog ? () => dialog.close(null) : onClose;
   });
 
+  // ActionSheet recomputes its position only when its own size changes, and not when the window's
+  // does (rotation, split screen). Each window layout therefore toggles one point of padding.
+  const [extraPadding, toggleExtraPadding] = useReducer((padding) => 1 - padding, 0);
+
   function handleCloseRequest() {
     closeHandlerRef.current();
     return false;
@@ -95,6 +99,7 @@ function MountedSheet({
       onRequestClose={handleCloseRequest}
       ExtraOverlayComponent={
         <>
+          <View style={styles.windowProbe} onLayout={toggleExtraPadding} />
           <DialogHost />
           <ToastHost />
         </>
@@ -104,7 +109,7 @@ function MountedSheet({
         aria-hidden={dialog !== null}
         collapsable={false}
         onAccessibilityEscape={handleCloseRequest}
-        style={styles.body}
+        style={[styles.body, { paddingTop: extraPadding }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {title ? (
@@ -132,6 +137,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sheet,
   },
   handle: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.borderInput },
+  windowProbe: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   body: { flexShrink: 1 },
   content: {
     gap: spacing.md,

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import { PinnedActions } from '../../components/PinnedActions';
+import { PlanSessionSheet } from '../../components/PlanSessionSheet';
 import { Touchable } from '../../components/Touchable';
 import type { Session } from '../../domain/models';
 import { formatCount } from '../../domain/text';
@@ -23,7 +25,13 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
   const playSession = usePlaySession();
   const { needsSubscription, unavailableReason } = useSessionAvailability(session);
   const isLocked = needsSubscription || unavailableReason !== null;
+  const [isPlanSheetVisible, setIsPlanSheetVisible] = useState(false);
   if (!session.published) return null;
+
+  function openPlanSheet() {
+    if (needsSubscription) navigation.navigate('Paywall');
+    else setIsPlanSheetVisible(true);
+  }
 
   return (
     <PinnedActions direction="row">
@@ -34,11 +42,20 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
         onPress={() => playSession(session, programId)}
         style={styles.playButton}
       />
+      <SecondaryAction icon="calendar-outline" label="Plan" onPress={openPlanSheet} />
       <SecondaryAction
         icon="chatbubble-outline"
         label={commentCount ? formatCount(commentCount, 'comment') : 'Comments'}
         onPress={() => navigation.navigate('Comments', { sessionId: session.id })}
       />
+      {!needsSubscription && (
+        <PlanSessionSheet
+          isVisible={isPlanSheetVisible}
+          onClose={() => setIsPlanSheetVisible(false)}
+          session={session}
+          programId={programId}
+        />
+      )}
     </PinnedActions>
   );
 }
