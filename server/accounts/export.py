@@ -25,7 +25,7 @@ from progress.models import Photo
 from sync.record_types import RECORD_TYPES
 
 QUERY_CHUNK_SIZE = 500
-INTERNAL_FIELD_NAMES = {"password", "revision"}
+INTERNAL_FIELD_NAMES = {"password", "report_count", "revision"}
 FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")
 
 

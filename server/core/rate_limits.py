@@ -69,8 +69,13 @@ def get_client_address(request: HttpRequest) -> str:
     Only the last TRUSTED_PROXY_COUNT entries of X-Forwarded-For were written by our proxies.
     """
     forwarded_addresses = request.headers.get("X-Forwarded-For", "").replace(",", " ").split()
-    hops = [*forwarded_addresses, request.META["REMOTE_ADDR"]]
-    address = ipaddress.ip_address(hops[-min(settings.TRUSTED_PROXY_COUNT + 1, len(hops))])
+    hops = [*forwarded_addresses, request.META.get("REMOTE_ADDR", "")]
+    client_hop: str = hops[-min(settings.TRUSTED_PROXY_COUNT + 1, len(hops))]
+    try:
+        address = ipaddress.ip_address(client_hop)
+    except ValueError:
+        # A client on a Unix socket has no IP address.
+        return client_hop
     if isinstance(address, ipaddress.IPv4Address):
         return str(address)
     network = ipaddress.ip_network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
