@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { setPlaybackRate } from './app';
+import type { WorkoutLog } from '../../src/domain/models';
+import { setPlaybackRate, signIn, withDevPanel } from './app';
+import { findSession, syncRecords, type Member } from './members';
 
 export const FAST_PLAYBACK_RATE = 16;
 
@@ -47,4 +49,18 @@ export async function completeSession(page: Page): Promise<void> {
   await seekTo(page, 0.93);
   await getButton(page, 'Save my session').click();
   await expect(page.locator('video')).toHaveCount(0);
+}
+
+/** Signs in and opens Session detail of the session named `title`. */
+export async function openSession(page: Page, member: Member, title: string): Promise<void> {
+  const { id } = await findSession(title);
+  await signIn(page, member, `/sessions/${id}`);
+}
+
+export async function getServerLogs(member: Member): Promise<WorkoutLog[]> {
+  return ((await syncRecords(member)).workoutLogs ?? []) as WorkoutLog[];
+}
+
+export function toggleDevSwitch(page: Page, name: string): Promise<void> {
+  return withDevPanel(page, () => page.getByRole('switch', { name, exact: true }).click());
 }
