@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
-// Asset paths in app.json are relative to the repository root, one directory above this project.
-const rootConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+// Paths in app.json are relative to the repository root, one directory above this project.
+const rootConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = {
   ...rootConfig,

@@ -68,6 +68,7 @@ test('a lapsed member with a long name', async ({ page }) => {
   const member = await createMember({ displayName: 'Maria-Alexandrina Wolkenstein' });
   await callApi('POST /dev/billing/events', { member, body: { type: 'expired' } });
   await signIn(page, member);
+  await expect(getVisibleText(page, '€14.99')).toBeVisible();
   await withDevPanel(page, () => page.getByRole('switch', { name: 'Refused purchase' }).click());
   await pressButton(page, 'Subscribe');
   await inspectText(page, "couldn't complete the purchase", 'paywall-refused');

@@ -23,13 +23,13 @@ test.each<[Partial<Entitlement>, string, string, string]>([
   [
     { status: 'expired' },
     'Free trial ended',
-    'Ended 20 January 2027. Your history is still here.',
+    'On 20 January 2027. Your history is still here.',
     'subscribe',
   ],
   [
     { status: 'expired', periodEndsAt: END },
     'Membership ended',
-    'Ended 20 January 2027. Your history is still here.',
+    'On 20 January 2027. Your history is still here.',
     'subscribe',
   ],
 ])('%j is described as "%s"', (fields, title, detail, kind) => {

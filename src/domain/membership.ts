@@ -38,7 +38,7 @@ export function describeMembership(entitlement: Entitlement): MembershipSummary 
     case 'expired':
       return {
         title: entitlement.periodEndsAt ? 'Membership ended' : 'Free trial ended',
-        detail: `Ended ${endDate}. Your history is still here.`,
+        detail: `On ${endDate}. Your history is still here.`,
         action: { kind: 'subscribe', label: 'Subscribe' },
       };
   }

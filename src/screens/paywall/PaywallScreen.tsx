@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -21,12 +21,16 @@ import { spacing } from '../../theme';
 import { OfferCard } from './OfferCard';
 import { PaywallActions } from './PaywallActions';
 
+// Below this window height the picture shrinks, so that the price shows without scrolling.
+const COMPACT_HEIGHT = 700;
+
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>) {
   const { data: entitlement } = useEntitlementQuery();
   const { data: catalogue } = useCatalogueQuery();
   const offer = useOfferQuery();
   const links = useOperatorLinks();
   const now = useNow();
+  const { height } = useWindowDimensions();
 
   const isTrialOffered = entitlement?.isTrialAvailable ?? true;
   const trialDays = isTrialOffered ? offer.data?.trialDays : undefined;
@@ -56,7 +60,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         />
       }
       hero={
-        <HeroImage illustration="warrior" heightRatio={0.34}>
+        <HeroImage illustration="warrior" heightRatio={height < COMPACT_HEIGHT ? 0.17 : 0.34}>
           <AppText variant="title" role="heading">
             {getTitle()}
           </AppText>

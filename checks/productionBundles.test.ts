@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { before, test } from 'node:test';
+
+import { createTemporaryDirectory, runExpo } from './runExpo';
+
+const outputDirectory = createTemporaryDirectory();
+
+function listBundledFiles(platform: string): string[] {
+  const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
+  return readdirSync(bundleDirectory)
+    .filter((fileName) => fileName.endsWith('.map'))
+    .flatMap(
+      (fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources,
+    );
+}
+
+// Without bytecode, because the Hermes compiler has no build for Linux on Arm.
+before(() =>
+  runExpo(['export', '--source-maps', '--no-bytecode', '--output-dir', outputDirectory]),
+);
+
+for (const platform of ['ios', 'android']) {
+  test(`the ${platform} bundle contains the app`, () => {
+    assert.ok(listBundledFiles(platform).includes('/src/App.tsx'));
+  });
+
+  test(`the ${platform} bundle contains nothing from dev/ or test/`, () => {
+    assert.deepEqual(
+      listBundledFiles(platform).filter((file) => /^\/(dev|test)\//.test(file)),
+      [],
+    );
+  });
+}
