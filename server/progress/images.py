@@ -16,7 +16,7 @@ LIST_SIZE_PX = 480
 JPEG_QUALITY = 85
 
 # Pillow's decoders and its EXIF writer raise these for malformed data.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
+DECODING_ERRORS = (OSError, EOFError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
 
 UNSUPPORTED_MESSAGE = "We can’t read this picture. Choose a JPEG, PNG or WebP image."
 TOO_MANY_PIXELS_MESSAGE = f"Choose a picture of {MAX_MEGAPIXELS} megapixels or less."
@@ -50,20 +50,20 @@ def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
 
 def decode_image(upload: IO[bytes]) -> Image.Image:
     """Returns the picture as upright RGB pixels, at most FULL_SIZE_PX on its longer side."""
-    with Image.open(upload, formats=SUPPORTED_FORMATS) as source:
-        if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
-            raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE)
+    image: Image.Image = Image.open(upload, formats=SUPPORTED_FORMATS)
+    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE)
 
-        # Draft mode makes the JPEG decoder scale down, so the full bitmap is never in memory.
-        output_size = fit_size(source.size, FULL_SIZE_PX)
-        source.draft(None, fit_size(source.size, MIN_DECODED_SIZE_PX))
-        image: Image.Image = source
-        if image.mode == "I;16":
-            # convert() alone would clip 16-bit greyscale to white instead of scaling it.
-            image = image.point(lambda value: value / 256).convert("L")
+    output_size = fit_size(image.size, FULL_SIZE_PX)
+    # Draft mode makes the JPEG decoder scale down, so the full bitmap is never in memory.
+    image.draft(None, fit_size(image.size, MIN_DECODED_SIZE_PX))
+    if image.mode == "I;16":
+        # convert() alone would clip 16-bit greyscale to white instead of scaling it.
+        image = image.point(lambda value: value / 256).convert("L")
+    if image.size != output_size:
         image = image.resize(output_size, reducing_gap=2)
-        ImageOps.exif_transpose(image, in_place=True)
-        return copy_pixels(image)
+    ImageOps.exif_transpose(image, in_place=True)
+    return convert_to_plain_rgb(image)
 
 
 def fit_size(size: tuple[int, int], max_side_px: int) -> tuple[int, int]:
@@ -71,17 +71,15 @@ def fit_size(size: tuple[int, int], max_side_px: int) -> tuple[int, int]:
     return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
 
 
-def copy_pixels(image: Image.Image) -> Image.Image:
-    """Returns an RGB copy with no EXIF, XMP or comment, in which transparency is white."""
-    canvas = Image.new("RGB", image.size, "white")
+def convert_to_plain_rgb(image: Image.Image) -> Image.Image:
+    """Turns transparency white and drops all metadata but an RGB colour profile."""
+    icc_profile = image.info.get("icc_profile") if image.mode in {"RGB", "RGBA"} else None
     if image.has_transparency_data:
-        pixels = image.convert("RGBA")
-        canvas.paste(pixels, mask=pixels)
-    else:
-        canvas.paste(image)
-    if image.mode in {"RGB", "RGBA"}:
-        canvas.info["icc_profile"] = image.info.get("icc_profile")
-    return canvas
+        background = Image.new("RGBA", image.size, "white")
+        image = Image.alpha_composite(background, image.convert("RGBA"))
+    rgb_copy = image.convert("RGB")
+    rgb_copy.info = {"icc_profile": icc_profile}
+    return rgb_copy
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

@@ -52,6 +52,13 @@ def test_4032_by_3024_with_orientation_6_is_stored_upright_at_1536_by_2048(user_
     assert (stored.getpixel((10, 10)), stored.getpixel((10, 2000))) == ((255, 255, 255), (0, 0, 0))
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_small_rotated_picture_is_stored_upright(user_client, image_format):
+    content = build_image((80, 60), image_format, exif=build_exif(orientation=8))
+
+    assert store_and_download(user_client, content).size == (60, 80)
+
+
 def test_smaller_picture_is_not_enlarged(user_client):
     assert store_and_download(user_client, build_image((300, 400))).size == (300, 400)
 
