@@ -16,7 +16,16 @@ LIST_SIZE_PX = 480
 JPEG_QUALITY = 85
 
 # Pillow's decoders and its EXIF writer raise these for malformed data.
-DECODING_ERRORS = (OSError, EOFError, SyntaxError, ValueError, TypeError, LookupError, struct.error)
+DECODING_ERRORS = (
+    OSError,
+    EOFError,
+    SyntaxError,
+    ValueError,
+    TypeError,
+    LookupError,
+    AttributeError,
+    struct.error,
+)
 
 UNSUPPORTED_MESSAGE = "We can’t read this picture. Choose a JPEG, PNG or WebP image."
 TOO_MANY_PIXELS_MESSAGE = f"Choose a picture of {MAX_MEGAPIXELS} megapixels or less."
