@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useConnectionNotice } from '../hooks/useConnectionNotice';
+import { useRestartPhotoUploads } from '../hooks/usePhotoUploads';
 import { useSyncStatus } from '../hooks/useSync';
 import { durations, radii, spacing, tints } from '../theme';
 import { AppText } from './AppText';
@@ -21,10 +22,16 @@ export function ConnectionBanner() {
   const navigation = useNavigation();
   const route = useRoute();
   const notice = useConnectionNotice();
-  const { retry } = useSyncStatus();
+  const { retry: restartSync } = useSyncStatus();
+  const restartPhotoUploads = useRestartPhotoUploads();
   const height = useSharedValue(0);
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
   const isRedundant = notice?.kind === 'rejected' && route.name === 'SyncIssues';
+
+  function handleRetry() {
+    restartSync();
+    restartPhotoUploads();
+  }
 
   return (
     <Animated.View style={[styles.container, heightStyle]}>
@@ -52,7 +59,7 @@ export function ConnectionBanner() {
                 size="small"
                 label="Retry"
                 accessibilityLabel="Retry sync"
-                onPress={retry}
+                onPress={handleRetry}
               />
             )}
             {notice.kind === 'rejected' && (

@@ -4,16 +4,15 @@ import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actio
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useVisibleDialog } from '../context/DialogContext';
-import { createMountRegistry, useMountOrder } from '../hooks/useMountOrder';
+import { useMountOrder } from '../hooks/useMountOrder';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { DialogHost } from './DialogHost';
+import { sheetRegistry } from './sheetRegistry';
 import { ToastHost } from './ToastHost';
 
 /** iOS ignores a presentation that starts in the same frame as a Modal's dismissal. */
 const MODAL_DISMISSAL_MS = 50;
-
-const sheetRegistry = createMountRegistry();
 
 interface SheetProps {
   isVisible: boolean;

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { formatCount } from '../domain/text';
 import { useIsOnline } from './useConnectivity';
+import { useQueuedPhotoCount } from './usePhotoUploads';
 import { useSyncStatus } from './useSync';
 
 /** A change that syncs within this time is never reported as waiting. */
@@ -28,7 +29,8 @@ function useIsTrueFor(condition: boolean, delayMs: number): boolean {
 /** The most important fact about connectivity and sync; null when there is nothing to report. */
 export function useConnectionNotice(): ConnectionNotice | null {
   const isOnline = useIsOnline();
-  const { queuedCount, rejections, failure } = useSyncStatus();
+  const { queuedCount: queuedRecordCount, rejections, failure } = useSyncStatus();
+  const queuedCount = queuedRecordCount + useQueuedPhotoCount();
   const isQueueDelayed = useIsTrueFor(queuedCount > 0, WAITING_DELAY_MS);
   const waitingText = `${formatCount(queuedCount, 'change')} waiting`;
   const waitingSuffix = queuedCount > 0 ? ` · ${waitingText}` : '';

@@ -48,7 +48,7 @@ export const gradients = {
   background: [colors.background, colors.sheet, colors.backgroundDeep],
   heroCard: ['rgba(0, 201, 124, 0.2)', 'rgba(0, 201, 124, 0.05)'],
   imageScrim: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.72)', 'rgba(10, 15, 26, 0.96)'],
-  heroFade: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.8)', colors.background],
+  heroFade: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.88)', colors.background],
   heroEdge: [colors.background, 'rgba(10, 15, 26, 0)'],
   tabBarFade: ['rgba(2, 6, 23, 0)', 'rgba(2, 6, 23, 0.94)', colors.backgroundDeep],
 } as const;

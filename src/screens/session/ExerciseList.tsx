@@ -7,6 +7,7 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { formatTimer } from '../../domain/durations';
+import { listExercises } from '../../domain/exercises';
 import type { Session } from '../../domain/models';
 import { formatCount } from '../../domain/text';
 import { useSessionDetailQuery } from '../../hooks/useCatalogue';
@@ -42,8 +43,8 @@ export function ExerciseList({ session }: { session: Session }) {
     );
   }
 
-  const { chapters } = data;
-  if (chapters.length === 0) return null;
+  const exercises = listExercises(data.chapters, session.durationSec);
+  if (exercises.length === 0) return null;
   const toggleAction = {
     label: isExpanded ? 'See less' : 'See all',
     onPress: () => setIsExpanded(!isExpanded),
@@ -51,26 +52,23 @@ export function ExerciseList({ session }: { session: Session }) {
   return (
     <View style={styles.section}>
       <SectionHeader
-        title={formatCount(chapters.length, 'exercise')}
-        action={chapters.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
+        title={formatCount(exercises.length, 'exercise')}
+        action={exercises.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
       />
       <SettingsGroup>
-        {chapters.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((chapter, index) => {
-          const endSec = chapters[index + 1]?.startSec ?? session.durationSec;
-          return (
-            <View key={chapter.startSec} accessible style={styles.row}>
-              <AppText variant="control" color="accent" isTabular style={styles.number}>
-                {index + 1}
-              </AppText>
-              <AppText color="text" style={styles.name}>
-                {chapter.exerciseName}
-              </AppText>
-              <AppText variant="caption" isTabular>
-                {formatTimer(endSec - chapter.startSec)}
-              </AppText>
-            </View>
-          );
-        })}
+        {exercises.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((exercise, index) => (
+          <View key={exercise.startSec} accessible style={styles.row}>
+            <AppText variant="control" color="accent" isTabular style={styles.number}>
+              {index + 1}
+            </AppText>
+            <AppText color="text" style={styles.name}>
+              {exercise.exerciseName}
+            </AppText>
+            <AppText variant="caption" isTabular>
+              {formatTimer(exercise.endSec - exercise.startSec)}
+            </AppText>
+          </View>
+        ))}
       </SettingsGroup>
     </View>
   );

@@ -10,7 +10,9 @@ import { PlanSessionSheet } from '../../components/PlanSessionSheet';
 import { Touchable } from '../../components/Touchable';
 import type { Session } from '../../domain/models';
 import { formatCount } from '../../domain/text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePlaySession } from '../../hooks/usePlaySession';
+import { useResumeState } from '../../hooks/useResumeState';
 import { useSessionAvailability } from '../../hooks/useSessionAvailability';
 import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 
@@ -24,6 +26,8 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
   const navigation = useNavigation();
   const playSession = usePlaySession();
   const { needsSubscription, unavailableReason } = useSessionAvailability(session);
+  const resumeState = useResumeState(session.id);
+  const isNarrowScreen = useIsNarrowScreen();
   const isLocked = needsSubscription || unavailableReason !== null;
   const [isPlanSheetVisible, setIsPlanSheetVisible] = useState(false);
   if (!session.published) return null;
@@ -36,7 +40,7 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
   return (
     <PinnedActions direction="row">
       <Button
-        label="Play"
+        label={resumeState ? 'Continue' : 'Play'}
         icon={isLocked ? 'lock-closed' : 'play'}
         variant={unavailableReason ? 'secondary' : 'primary'}
         onPress={() => playSession(session, programId)}
@@ -46,6 +50,7 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
       <SecondaryAction
         icon="chatbubble-outline"
         label={commentCount ? formatCount(commentCount, 'comment') : 'Comments'}
+        shortLabel={isNarrowScreen ? commentCount?.toString() : undefined}
         onPress={() => navigation.navigate('Comments', { sessionId: session.id })}
       />
       {!needsSubscription && (
@@ -63,17 +68,20 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
 function SecondaryAction({
   icon,
   label,
+  shortLabel = label,
   onPress,
 }: {
   icon: IconName;
   label: string;
+  /** Replaces the visible `label` where there is little room. */
+  shortLabel?: string;
   onPress: () => void;
 }) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.secondaryAction}>
       <Icon name={icon} size={20} />
       <AppText variant="small" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {label}
+        {shortLabel}
       </AppText>
     </Touchable>
   );

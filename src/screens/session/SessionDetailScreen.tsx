@@ -10,7 +10,7 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { StatRow } from '../../components/StatRow';
 import { useAccount } from '../../context/AuthContext';
 import { formatMinutes } from '../../domain/durations';
-import { ACTIVITY_LABELS, formatEquipment, LEVEL_LABELS } from '../../domain/labels';
+import { ACTIVITY_LABELS, EQUIPMENT_LABELS, LEVEL_LABELS } from '../../domain/labels';
 import type { Session } from '../../domain/models';
 import { useCatalogueQuery, useSessionDetailQuery } from '../../hooks/useCatalogue';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
@@ -18,6 +18,7 @@ import type { StackScreenProps } from '../../navigation/types';
 import { ApiError } from '../../services/api/apiError';
 import { ExerciseList } from './ExerciseList';
 import { NotesCard } from './NotesCard';
+import { ResumeCard } from './ResumeCard';
 import { SessionActions } from './SessionActions';
 import { SessionHistory } from './SessionHistory';
 import { SessionNotice } from './SessionNotice';
@@ -90,7 +91,9 @@ function SessionDetail({ session, programId, commentCount }: SessionDetailProps)
     { value: formatMinutes(session.durationSec), label: 'Duration' },
     { value: LEVEL_LABELS[session.level], label: 'Level' },
     {
-      value: session.equipment.includes('none') ? 'None' : formatEquipment(session.equipment),
+      value: session.equipment
+        .map((item) => (item === 'none' ? 'None' : EQUIPMENT_LABELS[item]))
+        .join('\n'),
       label: 'Equipment',
     },
   ];
@@ -117,6 +120,7 @@ function SessionDetail({ session, programId, commentCount }: SessionDetailProps)
       refreshControl={<PullToRefresh onRefresh={refreshAll} />}
     >
       <StatRow stats={stats} />
+      {account && <ResumeCard session={session} />}
       <SessionNotice session={session} />
       {session.description ? <AppText>{session.description}</AppText> : null}
       {account && <NotesCard session={session} />}
