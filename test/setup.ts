@@ -18,6 +18,7 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 jest.mock('expo-haptics');
+jest.mock('expo-video', () => require('./fakeVideo'));
 jest.mock('expo-localization', () => ({
   useCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
   useLocales: () => [{ languageTag: 'en-GB', measurementSystem: 'metric' }],

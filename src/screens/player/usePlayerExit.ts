@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useDialog } from '../../context/DialogContext';
@@ -52,8 +52,6 @@ export function usePlayerExit(controller: PlaybackController, isTouchLocked: boo
     return choice !== null;
   }
 
-  const showSaveError = () => showToast({ kind: 'error', message: SAVE_ERROR_MESSAGE });
-
   usePreventRemove(true, async ({ data }) => {
     if (isTouchLocked) return;
     try {
@@ -70,12 +68,20 @@ export function usePlayerExit(controller: PlaybackController, isTouchLocked: boo
     }
   });
 
+  /** The Player may have been opened from Home or a program, with no Session detail below it. */
+  function showSessionDetail() {
+    const { session, programId } = controller.getState().progress;
+    const params = { sessionId: session.id, programId: programId ?? undefined };
+    if (navigation.getState()?.routes.at(-2)?.name === 'SessionDetail') navigation.goBack();
+    else navigation.dispatch(StackActions.replace('SessionDetail', params));
+  }
+
   async function saveAndLeave(details: LogDetails) {
     try {
       await saveRun(details);
-      navigation.goBack();
+      showSessionDetail();
     } catch {
-      showSaveError();
+      showToast({ kind: 'error', message: SAVE_ERROR_MESSAGE });
     }
   }
 

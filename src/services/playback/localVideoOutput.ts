@@ -34,6 +34,8 @@ export function openLocalVideoOutput(
   // Polled, because `timeUpdate` stops during a pause and can be delivered long after it was measured.
   const pollTimer = setInterval(reportStatus, POLL_INTERVAL_MS);
   const subscriptions = [
+    // Deferred, because the event can precede the change of `player.status`.
+    player.addListener('statusChange', () => queueMicrotask(reportStatus)),
     player.addListener('playingChange', reportStatus),
     player.addListener('playbackRateChange', reportStatus),
     player.addListener('playToEnd', () => {
@@ -54,6 +56,7 @@ export function openLocalVideoOutput(
   if (!start.isPaused) player.play();
 
   return {
+    reportStatus,
     play: () => player.play(),
     pause: () => player.pause(),
     seek(positionSec) {

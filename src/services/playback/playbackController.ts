@@ -20,7 +20,7 @@ import type { OpenVideoOutput, OutputStatus, VideoOutput } from './videoOutput';
 import { createVideoUrlLoader } from './videoUrls';
 
 const CHECKPOINT_INTERVAL_MS = 3_000;
-/** For this long after a command, an output may still report its earlier play or pause state. */
+/** For this long after a command or buffering, an output may still report its earlier play or pause state. */
 const COMMAND_TIMEOUT_MS = 1_500;
 const STALL_TIMEOUT_MS = 30_000;
 /** A video that fails again before playing for this long is broken, and is not reloaded unasked. */
@@ -118,6 +118,7 @@ export function createPlaybackController(
     if (state.source === null || state.status === 'ended') return;
     const timeMs = Date.now();
     const isWaiting = status.state === 'loading' || status.state === 'buffering';
+    if (isWaiting) commandTimeMs = timeMs;
     if (!isWaiting || state.isPaused || !isForeground) readyTimeMs = timeMs;
 
     if (status.state === 'failed' || timeMs - readyTimeMs > STALL_TIMEOUT_MS) {
@@ -127,7 +128,6 @@ export function createPlaybackController(
     } else if ('positionSec' in status) {
       applyPosition(status, timeMs);
     } else {
-      commandTimeMs = timeMs;
       state = { ...state, baseline: { ...state.baseline, timeMs } };
     }
   }
@@ -154,6 +154,11 @@ export function createPlaybackController(
     else updateState({ ...nextState, status: 'stopped', source: null });
   }
 
+  function pause() {
+    output?.reportStatus?.();
+    setPaused(true);
+  }
+
   function retry() {
     activeSecAtFailure = -Infinity;
     void loadVideo('reconnecting');
@@ -166,7 +171,7 @@ export function createPlaybackController(
 
     /** Resumes the session's stored run, if there is one, and loads the video. */
     async start() {
-      const stored = await account.documents.get(RESUME_STATES, sessionId);
+      const stored = await account.documents.get(RESUME_STATES, sessionId).catch(onSaveError);
       if (stored) updateState(createPlayerState(resumeProgress(stored), Date.now()));
       await loadVideo('loading');
     },
@@ -195,9 +200,10 @@ export function createPlaybackController(
       if (state.status === 'stopped') void loadVideo('loading');
     },
 
-    pause: () => setPaused(true),
+    pause,
 
     seek(positionSec: number) {
+      output?.reportStatus?.();
       const hadEnded = state.status === 'ended';
       const nextState = applySeek(state, positionSec, Date.now());
       const { progress } = nextState;
@@ -206,6 +212,7 @@ export function createPlaybackController(
         return updateState(applyEnd(nextState));
       }
       updateState(nextState);
+      saveProgress(false).catch(onSaveError);
       if (hadEnded) void loadVideo('loading');
       else output?.seek(progress.positionSec);
     },
@@ -227,8 +234,7 @@ export function createPlaybackController(
     leaveTelevision: () => stopTelevision('loading'),
 
     finish() {
-      commandTimeMs = Date.now();
-      output?.pause();
+      pause();
       updateState(applyFinish(state));
     },
 
@@ -239,7 +245,7 @@ export function createPlaybackController(
 
     /** Ends the run: logs it when it is long enough, and removes its resume state. */
     async close(details?: LogDetails) {
-      setPaused(true);
+      pause();
       isClosed = true;
       try {
         await writeMutex.runExclusive(async () => {

@@ -21,6 +21,8 @@ export interface VideoOutput {
   pause(): void;
   seek(positionSec: number): void;
   setMuted(isMuted: boolean): void;
+  /** Calls `onStatus` at once. Absent where the position cannot be read synchronously. */
+  reportStatus?(): void;
   close(): void;
 }
 
