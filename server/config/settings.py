@@ -38,7 +38,6 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
-    "import_export",
     "core",
     "accounts",
     "billing",
@@ -160,7 +159,7 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ROUTES = {"catalogue.tasks.transcode_*": {"queue": "video"}}
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
-# Below the total worker concurrency, so that mail never waits for a video.
+# Across all workers. One ffmpeg process uses several cores.
 MAX_CONCURRENT_TRANSCODES = env.int("MAX_CONCURRENT_TRANSCODES", default=1)
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "queue-trial-reminders": {

@@ -19,7 +19,7 @@ class CommentQueue:
 
 
 def get_comment_queues() -> dict[str, CommentQueue]:
-    comments = Comment.objects.select_related("author__profile", "session").order_by("-pk")
+    comments = Comment.objects.select_related("author__profile", "session").order_by("-created_at")
     later_coach_comments = Comment.objects.filter(
         session=OuterRef("session"),
         pk__gt=OuterRef("pk"),
@@ -36,7 +36,7 @@ def get_comment_queues() -> dict[str, CommentQueue]:
             "reported",
             "Reported",
             "Three reports hide a comment until a coach decides.",
-            comments.filter(report_count__gt=0).order_by("-report_count", "-pk"),
+            comments.filter(report_count__gt=0).order_by("-report_count", "-created_at"),
         ),
         CommentQueue(
             "unanswered",

@@ -70,7 +70,7 @@ class NewCoachForm(AccountForm):
 
 class AccountAdmin(ConsoleModelAdmin):
     form = AccountForm
-    list_display = ["email", "role", "render_access", "is_active", "created_at"]
+    list_display = ["email", "role", "render_access", "render_state", "get_join_date"]
     list_filter = ["role", "is_active"]
     list_select_related = ["entitlement"]
     ordering = ["email"]
@@ -127,6 +127,14 @@ class AccountAdmin(ConsoleModelAdmin):
             label = f"{label} until {entitlement.access_ends_at:%d %b %Y}"
         return render_badge(entitlement.status, label)
 
+    @admin.display(description="Sign-in", ordering="is_active")
+    def render_state(self, user: User) -> str:
+        return "Allowed" if user.is_active else render_badge("failed", "Blocked")
+
+    @admin.display(description="Joined", ordering="created_at")
+    def get_join_date(self, user: User) -> str:
+        return f"{user.created_at:%d %b %Y}"
+
     def save_model(self, request: HttpRequest, obj: User, form: Any, change: bool) -> None:
         if not change:
             obj.role = Role.COACH
@@ -142,7 +150,7 @@ class AccountAdmin(ConsoleModelAdmin):
             grant_access(user=obj, ends_at=form.cleaned_data["grant_end_date"])
 
     def log_addition(self, request: HttpRequest, obj: Any, message: Any) -> Any:
-        """Skipped like `log_change`."""
+        """Skipped for the same reason as `log_change`."""
 
     def log_change(self, request: HttpRequest, obj: Any, message: Any) -> Any:
         """Skipped: a log entry would keep the email after the account's deletion."""

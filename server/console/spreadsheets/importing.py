@@ -158,6 +158,8 @@ def find_program(programs_by_title: dict[str, Program], row: Row) -> Program:
         header = EDITABLE_HEADERS[min(unused_names)]
         raise ValidationError(f"“{header}” and “Program” must be on separate sheets.")
     title = row.cells["program"]
+    if not title:
+        raise ValidationError("The Program cell is empty.")
     if normalize_name(title) not in programs_by_title:
         raise ValidationError(f"There is no program “{title}”. Add it under Programs first.")
     return programs_by_title[normalize_name(title)]

@@ -6,10 +6,9 @@ from pathlib import Path
 from typing import Any
 
 from catalogue.choices import Activity, Audience
-from devserver.settings import REPOSITORY_ROOT
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
-MEDIA_DIRECTORY = REPOSITORY_ROOT / "dev" / "media"
+MEDIA_DIRECTORY = Path(__file__).resolve().parents[3] / "media"
 
 DEFAULT_MET_BY_ACTIVITY: dict[str, float] = {
     Activity.RELAXATION: 1,

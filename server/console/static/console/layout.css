@@ -1,5 +1,7 @@
 :root {
   color-scheme: dark;
+  /* Keeps a focused field clear of the sticky submit bar. */
+  scroll-padding-bottom: 96px;
   --background: #0a0f1a;
   --surface: #131922;
   --surface-raised: #1b2330;
@@ -31,7 +33,7 @@
 body {
   display: flex;
   min-height: 100vh;
-  background: linear-gradient(135deg, var(--background), #0f1419, #020617) fixed;
+  background: linear-gradient(135deg, var(--background), #0f1419, #020617) fixed var(--background);
   color: var(--text);
   font:
     15px/1.5 Figtree,

@@ -82,3 +82,11 @@
   margin: 0 -5px;
   overflow-y: auto;
 }
+.session-row .item > span {
+  min-width: 0;
+}
+.session-row small {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}

@@ -25,7 +25,9 @@
           <h2>Drafts to finish</h2>
           {% for item, missing_parts in drafts %}
             <a href="{% url 'admin:catalogue_session_change' item.pk %}">
-              {% if missing_parts %}
+              {% if missing_parts|length > 3 %}
+                {% include "console/includes/item_title.html" with detail="Needs its details" %}
+              {% elif missing_parts %}
                 {% with parts=missing_parts|join_with_and %}{% include "console/includes/item_title.html" with detail="Needs "|add:parts %}{% endwith %}
               {% else %}
                 {% include "console/includes/item_title.html" with detail="Ready to publish" %}

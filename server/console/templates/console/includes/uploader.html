@@ -3,7 +3,9 @@
   <label class="drop-zone{% if session %} compact{% endif %}">
     <input type="file" accept="video/mp4,video/quicktime,.mp4,.mov,.m4v"{% if not session %} multiple{% endif %}>
     {% include "console/includes/icon.html" with name="upload" %}
-    {% if session %}
+    {% if session and not session.playlist_path %}
+      <strong>Upload another file</strong>
+    {% elif session %}
       <strong>Replace the video</strong>
       <span class="help">The current one plays until the new one is ready.</span>
     {% else %}
