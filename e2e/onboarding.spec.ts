@@ -25,7 +25,7 @@ test('acceptance 1: a pregnant user signs up, starts the trial and sees week 20'
   await pressButton(page, 'Continue');
   await pressButton(page, 'Start my free trial');
 
-  await expect(getVisibleText(page, 'Week 20 of 40')).toBeVisible();
+  await expect(getVisibleText(page, /^Week 20 of 40$/)).toBeVisible();
   const { entitlement } = await callApi<AuthResponse>('POST /auth/signin', {
     body: { email, password: PASSWORD },
   });

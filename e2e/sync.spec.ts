@@ -10,8 +10,8 @@ import {
   type SimulatedPhone,
 } from './support/simulatedPhone';
 
-const HISTORY_COUNT = 200;
-const SEED = 20270110;
+const SEEDS = [1, 2, 3, 4];
+const HISTORIES_PER_SEED = 50;
 const HOUR_MS = 3_600_000;
 // The same ids serve every history, which also shows that users cannot reach each other's records.
 const LOG_IDS = ['00000000-0000-4000-8000-000000000001', '00000000-0000-4000-8000-000000000002'];
@@ -111,12 +111,14 @@ async function checkHistory(history: History, sessionIds: string[]) {
   }
 }
 
-test('two phones converge on the latest edits through random histories', async () => {
-  test.slow();
-  const sessionIds = (await getCatalogue()).sessions.map(({ id }) => id);
+for (const seed of SEEDS) {
+  test(`two phones converge on the latest edits through random histories, seed ${seed}`, async () => {
+    test.slow();
+    const sessionIds = (await getCatalogue()).sessions.map(({ id }) => id);
 
-  await fc.assert(
-    fc.asyncProperty(historyArbitrary, (history) => checkHistory(history, sessionIds)),
-    { seed: SEED, numRuns: HISTORY_COUNT },
-  );
-});
+    await fc.assert(
+      fc.asyncProperty(historyArbitrary, (history) => checkHistory(history, sessionIds)),
+      { seed, numRuns: HISTORIES_PER_SEED },
+    );
+  });
+}
