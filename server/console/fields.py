@@ -47,7 +47,7 @@ class TimestampField(forms.Field):
             return None
         match = re.fullmatch(r"([0-9]{1,2}):([0-5][0-9])", text)
         if not match:
-            raise ValidationError("Enter minutes and seconds, such as 2:30.")
+            raise ValidationError("Write it like 2:30.")
         return int(match[1]) * 60 + int(match[2])
 
     def has_changed(self, initial: Any, data: Any) -> bool:

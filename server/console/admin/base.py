@@ -46,6 +46,15 @@ class CatalogueItemForm(forms.ModelForm):  # type: ignore[type-arg]
         help_text="JPEG, PNG or WebP. It is cropped to 16:9, around its centre.",
     )
 
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        for field in self.fields.values():
+            if isinstance(field.widget, forms.Select):
+                choices = field.widget.choices
+                field.widget.choices = [
+                    (key, label if key else "Choose…") for key, label in choices
+                ]
+
 
 class CatalogueItemAdmin(ConsoleModelAdmin):
     """The list, picture and publication controls that sessions and programs share."""

@@ -127,6 +127,7 @@ input[type='date'] {
 }
 .inline-group :is(th, td) {
   padding: 4px 8px 4px 0;
+  vertical-align: bottom;
   border: 0;
 }
 .inline-group :is(.original, .empty-form) {
@@ -141,6 +142,7 @@ input[type='date'] {
 .inline-group .delete {
   width: 56px;
   padding-right: 0;
+  vertical-align: middle;
   text-align: center;
 }
 .inline-group .add-row td {

@@ -179,6 +179,16 @@ small {
   grid-template-columns: minmax(0, 1fr) 380px;
 }
 
+/* The video stays in view while a coach times the chapters. */
+@media (width >= 1150px) {
+  .with-aside > aside {
+    position: sticky;
+    top: 16px;
+    max-height: calc(100vh - 32px);
+    overflow-y: auto;
+  }
+}
+
 @media (width < 1150px) {
   .columns,
   .with-aside {

@@ -151,6 +151,9 @@ th.sorted.descending a::after {
 .report tbody th {
   width: 22%;
 }
+.report td:nth-last-child(-n + 2):not(:only-of-type) {
+  width: 32%;
+}
 .report td {
   min-width: 130px;
   overflow-wrap: anywhere;
