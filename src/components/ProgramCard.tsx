@@ -5,8 +5,8 @@ import { AUDIENCE_LABELS } from '../domain/labels';
 import { describeProgram, type ProgramSummary } from '../domain/programSummary';
 import { useHasAccess } from '../hooks/useEntitlement';
 import { colors, radii, spacing } from '../theme';
-import { AppText } from './AppText';
 import { Badge } from './Badge';
+import { ImageCaption } from './ImageCaption';
 import { ProgressBar } from './ProgressBar';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
@@ -43,7 +43,7 @@ export function ProgramCard({
       onPress={onPress ?? openProgram}
       style={style}
     >
-      <Thumbnail url={program.thumbUrl} hasScrim style={styles.card}>
+      <Thumbnail url={program.thumbUrl} style={styles.card}>
         <View style={styles.badges}>
           <Badge tone="overlay" label={tag} />
           {!hasAccess && <Badge tone="overlay" icon="lock-closed" label="Locked" />}
@@ -51,16 +51,7 @@ export function ProgramCard({
             <Badge tone="overlay" icon="checkmark-circle" label="Completed" />
           )}
         </View>
-        <View style={styles.text}>
-          {overline ? (
-            <AppText variant="overline" color="accent">
-              {overline}
-            </AppText>
-          ) : null}
-          <AppText variant="subheading">{program.title}</AppText>
-          <AppText variant="caption" color="body">
-            {description}
-          </AppText>
+        <ImageCaption overline={overline} title={program.title} detail={description}>
           {state === 'active' && (
             <ProgressBar
               label={`${program.title} progress`}
@@ -68,7 +59,7 @@ export function ProgramCard({
               style={styles.progress}
             />
           )}
-        </View>
+        </ImageCaption>
       </Thumbnail>
     </Touchable>
   );
@@ -78,9 +69,7 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: spacing.xl,
     minHeight: PROGRAM_CARD_HEIGHT,
-    padding: spacing.md,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
@@ -90,7 +79,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.xs,
+    padding: spacing.md,
+    paddingBottom: 0,
   },
-  text: { gap: spacing.xxs },
   progress: { marginTop: spacing.xs },
 });

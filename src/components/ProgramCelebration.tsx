@@ -54,7 +54,7 @@ export function ProgramCelebration({ data: { summaries, context } }: { data: Pro
             You finished {program.title}
           </AppText>
           <AppText align="center">
-            {formatCount(progress.sessionCount, 'session')}, all yours. Take a moment to enjoy that.
+            {formatCount(progress.sessionCount, 'session')}, all yours. Well done.
           </AppText>
         </View>
       </FadeIn>

@@ -97,6 +97,19 @@ describe('session suggestions', () => {
     expect(suggestIds({ sessions: timedSessions })).toEqual(['629', '300']);
   });
 
+  test('put sessions made for a much earlier week last', () => {
+    const overrides = {
+      stage: PREGNANT,
+      sessions: [
+        buildSession({ id: 'week8', level: 'pregnancy', durationSec: 600 }),
+        buildSession({ id: 'week19', level: 'pregnancy', durationSec: 300 }),
+      ],
+      programs: [buildProgram({ schedule: 'pregnancy', weekIndex: { week8: 8, week19: 19 } })],
+    };
+
+    expect(suggestIds(overrides)).toEqual(['week19', 'week8']);
+  });
+
   test('never need a safety notice', () => {
     const sessionFields = record({
       level: constantFrom('pregnancy', 'postpartum', 'beginner', 'advanced'),

@@ -1,3 +1,5 @@
+import { subDays } from 'date-fns/subDays';
+
 import { countDaysBetween, DAYS_PER_WEEK, toCalendarDate } from './calendarDates';
 import type { CatalogueIndex } from './catalogue';
 import { getDisplayMinutes } from './durations';
@@ -15,7 +17,12 @@ import type {
 import { listProgramSessions } from './programProgress';
 import { getSafetyPeriod, isSessionSuitable, type SafetyPeriod } from './safety';
 import { POSTPARTUM_WEEK_COUNT } from './stageWeeks';
-import { canFollowProgram, getSessionLocks } from './weekLocks';
+import {
+  canFollowProgram,
+  getCurrentProgramWeek,
+  getSessionLocks,
+  getSessionWeek,
+} from './weekLocks';
 
 export interface RecommendationContext {
   catalogue: CatalogueIndex;
@@ -29,6 +36,7 @@ export const TIME_LIMITS_MIN = [5, 10, 20, 40] as const;
 
 const SUGGESTION_COUNT = 8;
 const RECENT_LOG_DAYS = 7;
+const RECENT_PROGRAM_WEEKS = 4;
 const USER_LEVELS: readonly SessionLevel[] = ['beginner', 'intermediate', 'advanced'];
 const GENTLE_ACTIVITIES: readonly Activity[] = ['relaxation', 'stretching', 'yoga', 'pilates'];
 /** The catalogue has no flag for a general session whose text mentions these subjects. */
@@ -153,6 +161,19 @@ function listSuggestibleSessions(context: RecommendationContext, preferences: Pr
   );
 }
 
+/** The sessions of the user's dated program that were made for a much earlier week. */
+function getOutdatedSessionIds({ catalogue, stage, now }: RecommendationContext): Set<string> {
+  return new Set(
+    catalogue.programs.flatMap((program) => {
+      const currentWeek = getCurrentProgramWeek(program, stage, now);
+      if (currentWeek === null) return [];
+      return program.sessionIds.filter(
+        (sessionId) => getSessionWeek(program, sessionId) < currentWeek - RECENT_PROGRAM_WEEKS,
+      );
+    }),
+  );
+}
+
 /** FNV-1a. Hashing the date with a session id gives an order that changes once a day. */
 function hashText(text: string): number {
   let hash = 0x811c9dc5;
@@ -163,8 +184,9 @@ function hashText(text: string): number {
 }
 
 /**
- * Sessions of at most `timeLimitMin` that suit the user. Those that fill more than half of the
- * time come first. Sessions logged in the last week are left out, unless nothing else fits.
+ * Sessions of at most `timeLimitMin` that suit the user. Those that fit her week and fill more than
+ * half of the time come first. Sessions logged in the last week are left out, unless nothing else
+ * fits.
  */
 export function suggestSessions(
   context: RecommendationContext,
@@ -173,24 +195,27 @@ export function suggestSessions(
 ): Session[] {
   const preferences = getPreferences(context);
   const today = toCalendarDate(context.now);
-  const recentSince = context.now.getTime() - RECENT_LOG_DAYS * 86_400_000;
+  const recentSince = subDays(context.now, RECENT_LOG_DAYS).getTime();
   const recentSessionIds = new Set(
     logs.filter((log) => Date.parse(log.startedAt) > recentSince).map((log) => log.sessionId),
   );
   const fittingSessions = listSuggestibleSessions(context, preferences).filter(
     (session) => getDisplayMinutes(session.durationSec) <= timeLimitMin,
   );
+  const outdatedSessionIds = getOutdatedSessionIds(context);
   const newSessions = fittingSessions.filter((session) => !recentSessionIds.has(session.id));
 
   return (newSessions.length > 0 ? newSessions : fittingSessions)
     .map((session) => ({
       session,
+      weekRank: outdatedSessionIds.has(session.id) ? 1 : 0,
       durationRank: getDisplayMinutes(session.durationSec) > timeLimitMin / 2 ? 0 : 1,
       preferenceRank: getPreferenceRank(session, preferences) ?? 0,
       dailyRank: hashText(today + session.id),
     }))
     .sort(
       (first, second) =>
+        first.weekRank - second.weekRank ||
         first.durationRank - second.durationRank ||
         first.preferenceRank - second.preferenceRank ||
         first.dailyRank - second.dailyRank,

@@ -64,7 +64,7 @@ export function usePlaySession(): (session: Session, programId?: string) => Prom
   }
 
   return async (session, programId) => {
-    if (!account) return navigation.navigate('SignUp');
+    if (!account) return navigation.navigate('Paywall');
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     try {

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { ImageCaption } from '../../components/ImageCaption';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { formatShortDate } from '../../domain/dateFormats';
@@ -59,17 +60,14 @@ export function NextSessionHero({ summary, step, tag }: NextSessionHeroProps) {
             navigation.navigate('SessionDetail', { sessionId: session.id, programId: program.id })
           }
         >
-          <Thumbnail url={session.thumbUrl} hasScrim style={styles.image}>
+          <Thumbnail url={session.thumbUrl} style={styles.image}>
             <View style={styles.tag}>{tag ? <Badge tone="overlay" label={tag} /> : null}</View>
-            <View style={styles.text}>
-              <AppText variant="overline" color="accent">
-                {overline}
-              </AppText>
-              <AppText variant="subheading">{session.title}</AppText>
-              <AppText variant="caption" color="body">
-                {details}
-              </AppText>
-            </View>
+            <ImageCaption
+              overline={overline}
+              title={session.title}
+              detail={details}
+              style={styles.caption}
+            />
           </Thumbnail>
         </Touchable>
         <IconButton
@@ -106,13 +104,11 @@ const styles = StyleSheet.create({
   },
   image: {
     justifyContent: 'space-between',
-    gap: spacing.xl,
     minHeight: HERO_HEIGHT,
-    padding: spacing.md,
     borderRadius: 0,
   },
-  tag: { flexDirection: 'row' },
-  text: { gap: spacing.xxs, paddingRight: PLAY_BUTTON_SIZE + spacing.xs },
+  tag: { flexDirection: 'row', padding: spacing.md, paddingBottom: 0 },
+  caption: { paddingRight: PLAY_BUTTON_SIZE + spacing.lg },
   playButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
   programLink: {
     flexDirection: 'row',

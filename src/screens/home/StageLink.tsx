@@ -17,7 +17,7 @@ export function StageLink({ stage, now }: { stage: Stage; now: Date }) {
       <SettingsRow
         icon="leaf"
         label={kind === 'loss' ? 'Gentle suggestions are on' : 'My stage'}
-        description={stageWeek ? `${stageWeek.title} · ${stageWeek.detail}` : undefined}
+        description={stageWeek?.detail}
         onPress={() => navigation.navigate('Stage')}
       />
       <SettingsRow

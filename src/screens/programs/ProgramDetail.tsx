@@ -54,8 +54,7 @@ export function ProgramDetail({ data, summary }: { data: ProgramsData; summary: 
   const requiredStage = getRequiredStage(program);
 
   function handleStart() {
-    if (!stage) navigation.navigate('SignUp');
-    else if (!hasAccess) navigation.navigate('Paywall');
+    if (!stage || !hasAccess) navigation.navigate('Paywall');
     else if (!canFollowProgram(program, stage.stage)) setOpenSheet('stage');
     else void startProgram(summary);
   }
