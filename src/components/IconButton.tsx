@@ -43,7 +43,11 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   surface: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.borderStrong },
-  overlay: { backgroundColor: colors.imageOverlay },
+  overlay: {
+    backgroundColor: colors.imageOverlay,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
   accent: { backgroundColor: colors.accent },
   plain: { backgroundColor: colors.transparent },
 });

@@ -1,10 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
+
+/** Tells a ScreenHeader over an image that the image has scrolled away. */
+export const HeaderOpaqueContext = createContext(false);
 
 export interface ScreenProps {
   children: ReactNode;
@@ -23,7 +26,7 @@ export function Screen({
   header,
   footer,
   isFullBleed = false,
-  isHeaderOpaque,
+  isHeaderOpaque = false,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -42,7 +45,7 @@ export function Screen({
             isHeaderOpaque && styles.opaqueHeader,
           ]}
         >
-          {header}
+          <HeaderOpaqueContext value={isHeaderOpaque}>{header}</HeaderOpaqueContext>
         </View>
         {!isFullBleed && <ConnectionBanner />}
         <View style={styles.fill}>{children}</View>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { HeaderOpaqueContext } from './Screen';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -15,6 +16,7 @@ interface ScreenHeaderProps {
   right?: ReactNode;
   /** Replaces `navigation.goBack`. */
   onBack?: () => void;
+  /** Holds `title` back until the image, which carries its own, has scrolled away. */
   isOverImage?: boolean;
 }
 
@@ -27,6 +29,8 @@ export function ScreenHeader({
   isOverImage,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
+  const isHeaderOpaque = useContext(HeaderOpaqueContext);
+  const isTitleVisible = title !== undefined && (!isOverImage || isHeaderOpaque);
   const backButton = (
     <IconButton
       icon="arrow-back"
@@ -40,7 +44,7 @@ export function ScreenHeader({
       <View style={styles.side}>{left === undefined ? backButton : left}</View>
       <View style={styles.center}>
         {center}
-        {title !== undefined && (
+        {isTitleVisible && (
           <AppText
             variant="section"
             role="heading"

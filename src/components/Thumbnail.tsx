@@ -6,6 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useMediaUrl } from '../hooks/useMediaUrl';
 import { colors, durations, gradients, radii } from '../theme';
 import { illustrations, type IllustrationName } from '../theme/illustrations';
+import { Icon } from './Icon';
 
 export interface ImageSourceProps {
   /** A root-relative URL on the API server. */
@@ -34,6 +35,11 @@ export function Thumbnail({
   const bundledImage = illustration && illustrations[illustration];
   return (
     <View style={[styles.frame, style]}>
+      {!bundledImage && (
+        <View style={styles.placeholder}>
+          <Icon name="leaf" color="accent" />
+        </View>
+      )}
       <Image
         source={url ? getMediaUrl(url) : bundledImage}
         placeholder={url ? bundledImage : undefined}
@@ -44,8 +50,9 @@ export function Thumbnail({
         transition={durations.fast}
         accessibilityLabel=""
         aria-hidden
-        style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
+        style={StyleSheet.absoluteFill}
       />
+      {isDimmed && <View style={styles.dimmer} />}
       {hasScrim && (
         <LinearGradient
           colors={gradients.imageScrim}
@@ -60,5 +67,12 @@ export function Thumbnail({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.sm, backgroundColor: colors.surfacePressed, overflow: 'hidden' },
-  dimmed: { opacity: 0.45 },
+  // Shows until the image covers it, and stays when the image is neither cached nor reachable.
+  placeholder: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    opacity: 0.3,
+  },
+  dimmer: { ...StyleSheet.absoluteFill, backgroundColor: colors.background, opacity: 0.55 },
 });

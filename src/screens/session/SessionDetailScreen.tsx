@@ -101,7 +101,11 @@ function SessionDetail({ session, programId, commentCount }: SessionDetailProps)
   return (
     <ScrollScreen
       header={
-        <ScreenHeader isOverImage right={<FavouriteButton session={session} variant="overlay" />} />
+        <ScreenHeader
+          isOverImage
+          title={session.title}
+          right={<FavouriteButton session={session} variant="overlay" />}
+        />
       }
       hero={
         <HeroImage url={session.thumbUrl}>

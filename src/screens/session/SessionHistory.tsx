@@ -7,7 +7,6 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { formatLongDate } from '../../domain/dateFormats';
 import { formatMinutes } from '../../domain/durations';
 import { describeEffort } from '../../domain/logSummary';
-import { formatCount } from '../../domain/text';
 import { useProfileQuery } from '../../hooks/useProfile';
 import { spacing } from '../../theme';
 import { useSessionLogs } from './useSessionLogs';
@@ -23,7 +22,10 @@ export function SessionHistory({ sessionId }: { sessionId: string }) {
 
   return (
     <View style={styles.section}>
-      <SectionHeader title="Your history" detail={formatCount(logs.length, 'time')} />
+      <SectionHeader
+        title="Your history"
+        detail={logs.length === 1 ? 'Done once' : `Done ${logs.length} times`}
+      />
       <SettingsGroup>
         {logs.slice(0, MAX_ROW_COUNT).map((log) => (
           <SettingsRow

@@ -24,8 +24,9 @@ async function launchWithRejectedLog(path: string) {
   launchApp(phone, path);
 }
 
-const pressButton = async (name: string) =>
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 it('leads from the banner to what must be corrected', async () => {
   await launchWithRejectedLog('favourites');
@@ -44,7 +45,7 @@ it('clears a rejection once the record is corrected', async () => {
 it('clears a rejection once the record is deleted', async () => {
   await launchWithRejectedLog('sync-issues');
   await pressButton('Delete Core pilates');
-  fireEvent.press(screen.getByLabelText('Delete'));
+  await pressButton('Delete');
   expect(await screen.findByText('All in order')).toBeOnTheScreen();
 });
 
