@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { durations } from '../../theme';
@@ -16,16 +16,12 @@ export function FadingControls({ isVisible, style, children }: FadingControlsPro
     opacity: withTiming(isVisible ? 1 : 0, { duration: durations.normal }),
   }));
   return (
-    <Animated.View
-      aria-hidden={!isVisible}
-      style={[style, fadeStyle, isVisible ? styles.visible : styles.hidden]}
-    >
-      {children}
-    </Animated.View>
+    <View aria-hidden={!isVisible} style={!isVisible && styles.hidden}>
+      <Animated.View style={[style, fadeStyle]}>{children}</Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  visible: { pointerEvents: 'box-none' },
   hidden: { pointerEvents: 'none' },
 });

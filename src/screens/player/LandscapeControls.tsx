@@ -86,9 +86,11 @@ export function LandscapeControls() {
         </View>
         <View style={styles.row}>
           <SessionTimer kind="elapsed" />
-          <FadingControls isVisible={isVisible} style={styles.transport}>
-            <TransportButtons playButtonSize={56} />
-          </FadingControls>
+          <View style={styles.transport}>
+            <FadingControls isVisible={isVisible}>
+              <TransportButtons playButtonSize={56} />
+            </FadingControls>
+          </View>
           <SessionTimer kind="remaining" />
         </View>
         <SeekBar isDisabled={!isVisible} />
@@ -110,5 +112,5 @@ const styles = StyleSheet.create({
   exercise: { flex: 1, pointerEvents: 'none' },
   tools: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   middle: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  transport: { flex: 1, maxWidth: 320 },
+  transport: { flex: 1, maxWidth: 320, pointerEvents: 'box-none' },
 });

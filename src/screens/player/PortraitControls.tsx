@@ -15,10 +15,12 @@ const MIN_REGULAR_HEIGHT = 740;
 export function PortraitHeader() {
   const { isTouchLocked } = usePlayer();
   return (
-    <FadingControls isVisible={!isTouchLocked} style={styles.header}>
-      <CloseButton />
-      <ToolButtons />
-    </FadingControls>
+    <View style={styles.headerArea}>
+      <FadingControls isVisible={!isTouchLocked} style={styles.header}>
+        <CloseButton />
+        <ToolButtons />
+      </FadingControls>
+    </View>
   );
 }
 
@@ -53,8 +55,8 @@ export function PortraitControls() {
 }
 
 const styles = StyleSheet.create({
+  headerArea: { flexGrow: 1 },
   header: {
-    flexGrow: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.gutter,

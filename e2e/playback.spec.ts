@@ -1,0 +1,65 @@
+import { expect, test } from '@playwright/test';
+
+import { setPlaybackRate } from './support/app';
+import { createMember, getDemoMember, syncRecords } from './support/members';
+import {
+  FAST_PLAYBACK_RATE,
+  getButton,
+  getServerLogs,
+  openSession,
+  playUntil,
+  pressPlay,
+} from './support/player';
+
+test('acceptance check 2: Play opens the Paywall when the entitlement has expired', async ({
+  page,
+}) => {
+  await openSession(page, await getDemoMember('expired'), 'Your first five minutes');
+
+  await pressPlay(page);
+
+  await expect(page.getByRole('button', { name: 'Restore purchases' })).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('acceptance check 4: 20 minutes at MET 6 and 70 kg log 140 kcal in Stats', async ({
+  page,
+}) => {
+  test.setTimeout(300_000);
+  const member = await createMember();
+  const updatedAt = new Date(Date.parse(member.user.profile.updatedAt) + 1).toISOString();
+  await syncRecords(member, { profiles: [{ ...member.user.profile, weightKg: 70, updatedAt }] });
+  await openSession(page, member, 'Feel-good cardio');
+
+  await pressPlay(page);
+  await setPlaybackRate(page, FAST_PLAYBACK_RATE);
+  await expect(getButton(page, 'Keep going')).toBeVisible({ timeout: 240_000 });
+  await expect(getButton(page, 'Keep going')).toBeHidden({ timeout: 60_000 });
+  await expect(page.getByText('140', { exact: true })).toBeVisible();
+  await page.getByRole('radio', { name: 'Good' }).click();
+  await getButton(page, 'Save my session').click();
+
+  await expect(getButton(page, 'Play')).toBeVisible();
+  await expect
+    .poll(() => getServerLogs(member))
+    .toMatchObject([{ activeSec: 1200, calories: 140, isCompleted: true, feeling: 4 }]);
+  await page.goto('/progress');
+  await expect(page.getByText('140', { exact: true }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Feel-good cardio/ })).toBeVisible();
+});
+
+test('acceptance check 5: leaving after 30 seconds creates no log', async ({ page }) => {
+  const member = await createMember();
+  await openSession(page, member, 'Your first five minutes');
+
+  await pressPlay(page);
+  await playUntil(page, 30);
+  await getButton(page, 'Close player').click();
+
+  await expect(page.locator('video')).toHaveCount(0);
+  const syncReply = page.waitForResponse('**/sync');
+  await page.reload();
+  await syncReply;
+  await expect(getButton(page, 'Play')).toBeVisible();
+  expect(await getServerLogs(member)).toEqual([]);
+});
