@@ -19,11 +19,11 @@ import {
   type PlanSlot,
   type PreferredSlot,
 } from '../domain/planForm';
-import { formatPlanTime } from '../domain/planMessages';
-import { getReminderTime } from '../domain/planReminders';
+import { formatPlanTime, getReminderHint } from '../domain/planMessages';
 import { useLocale } from '../hooks/useLocale';
 import { useNow } from '../hooks/useNow';
 import { useIsPlanInCalendar } from '../hooks/usePlans';
+import { useRecordsQuery } from '../hooks/useRecords';
 import { usePlanPreferences, useSavePlansMutation } from '../hooks/useSavePlans';
 import { useSessionLocks } from '../hooks/useSessionLocks';
 import { useSheetMount } from '../hooks/useSheetMount';
@@ -86,6 +86,7 @@ function PlanForm(props: PlanFormProps) {
   const now = useNow();
   const { uses24HourClock } = useLocale();
   const { fontScale } = useWindowDimensions();
+  const { data: logs = [] } = useRecordsQuery('workoutLogs');
   const savePlans = useSavePlansMutation();
   // The id is fixed while the form is open, so a repeated save cannot make a second plan.
   const [planId] = useState(() => plan?.id ?? randomUUID());
@@ -121,10 +122,7 @@ function PlanForm(props: PlanFormProps) {
   }
 
   const error = errors.date ?? errors.time;
-  const isReminderTooLate =
-    !error &&
-    values.reminderMin > 0 &&
-    getReminderTime(toInstant(values), values.reminderMin) <= now;
+  const reminderHint = error ? undefined : getReminderHint(values, session.id, logs, now);
   const lockText = opensOn ? ` · Opens ${formatShortDate(opensOn, now)}` : '';
 
   return (
@@ -156,11 +154,7 @@ function PlanForm(props: PlanFormProps) {
         </View>
         <ErrorText message={error} />
       </View>
-      <PlanOptionFields
-        values={values}
-        onChange={setFieldValue}
-        reminderHint={isReminderTooLate ? 'It starts too soon for this reminder.' : undefined}
-      />
+      <PlanOptionFields values={values} onChange={setFieldValue} reminderHint={reminderHint} />
     </Sheet>
   );
 }

@@ -1,12 +1,13 @@
-import type { Enrollment, Favourite, Session, WorkoutLog } from './models';
+import type { Enrollment, Favourite, Session, SessionLevel, WorkoutLog } from './models';
 import type { PlanEntry } from './plans';
 import { getProgramProgress, listProgramSessions } from './programProgress';
 import { type RecommendationContext, suggestSessions } from './recommendations';
-import { getSafetyPeriod, isSessionSuitable } from './safety';
+import { getSafetyPeriod } from './safety';
 import { getCurrentProgramWeek, getSessionWeek } from './weekLocks';
 
 const SESSIONS_PER_PROGRAM = 3;
 const SUGGESTION_TIME_LIMIT_MIN = 20;
+const LEVELS_HIDDEN_AFTER_LOSS: readonly SessionLevel[] = ['pregnancy', 'postpartum'];
 
 /** A section of the list from which the user chooses a session to plan. */
 export interface SessionChoices {
@@ -48,14 +49,11 @@ function listFavouriteSessions({
   stage,
   now,
 }: PlanChoiceContext): Session[] {
-  const period = getSafetyPeriod(stage, now);
+  const hiddenLevels = getSafetyPeriod(stage, now) === 'gentle' ? LEVELS_HIDDEN_AFTER_LOSS : [];
   return [...favourites]
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .flatMap(({ id }) => catalogue.sessionsById.get(id) ?? [])
-    .filter(
-      // After a loss, this list must not bring pregnancy or baby sessions back to her.
-      (session) => session.published && (period !== 'gentle' || isSessionSuitable(session, period)),
-    );
+    .filter(({ published, level }) => published && !hiddenLevels.includes(level));
 }
 
 /** The next unplanned sessions of active programs, then favourites, then suggestions. */

@@ -1,8 +1,7 @@
 import type { Day } from 'date-fns';
-import { addHours } from 'date-fns/addHours';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfHour } from 'date-fns/startOfHour';
+import { set } from 'date-fns/set';
 import { array, object, string } from 'yup';
 
 import { addCalendarDays, type CalendarDate, toCalendarDate, toLocalDate } from './calendarDates';
@@ -78,7 +77,7 @@ export function getInitialSlot(
   const date = preferred.date && preferred.date > earliestDate ? preferred.date : earliestDate;
   const slot = { date, time: preferred.time };
   if (toInstant(slot) > now) return slot;
-  if (preferred.date === date) return toSlot(addHours(startOfHour(now), 1));
+  if (preferred.date === date) return toSlot(set(now, { hours: now.getHours() + 1, minutes: 0 }));
   return { ...slot, date: addCalendarDays(date, 1) };
 }
 

@@ -1,9 +1,13 @@
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 
 import { addCalendarDays, type CalendarDate, DAYS_PER_WEEK, toLocalDate } from './calendarDates';
 import { formatClockTime, formatRelativeDay, formatShortDate } from './dateFormats';
+import type { WorkoutLog } from './models';
+import { type PlanOptions, type PlanSlot, toInstant } from './planForm';
+import { getReminderTime } from './planReminders';
 
 /** `ok` also covers a part that was not asked for. */
 export type DeviceOutcome = 'ok' | 'denied' | 'failed';
@@ -32,6 +36,21 @@ export function describeSkippedParts({ calendar, reminder }: SaveOutcome): strin
     return 'The calendar and the reminder were skipped because their permissions are off.';
   }
   return `${CALENDAR_MESSAGES[calendar]} ${REMINDER_MESSAGES[reminder]}`.trim();
+}
+
+/** Why a plan with `values` would get no reminder; undefined when nothing prevents one. */
+export function getReminderHint(
+  values: PlanSlot & PlanOptions,
+  sessionId: string,
+  logs: readonly WorkoutLog[],
+  now: Date,
+): string | undefined {
+  const at = toInstant(values);
+  if (logs.some((log) => log.sessionId === sessionId && isSameDay(log.startedAt, at))) {
+    return "You've already done this session today, so the plan counts as done and has no reminder.";
+  }
+  const isTooLate = values.reminderMin > 0 && getReminderTime(at, values.reminderMin) <= now;
+  return isTooLate ? 'It starts too soon for this reminder.' : undefined;
 }
 
 /** "Today 18:30", "Friday 08:00" or "20 Jan 8:00 am" */

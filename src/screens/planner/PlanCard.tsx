@@ -11,7 +11,7 @@ import type { PlanEntry } from '../../domain/plans';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { useSessionLocks } from '../../hooks/useSessionLocks';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 import type { PlanActions } from './usePlanActions';
 
@@ -47,25 +47,36 @@ export function PlanCard({ entry, actions }: PlanCardProps) {
   };
   const swipeActions = status === 'done' ? [deleteAction] : [doneAction, deleteAction];
 
-  return (
-    <SwipeableRow actions={swipeActions}>
+  function renderCard(isRevealed: boolean) {
+    function runAction(name: keyof PlanActions) {
+      if (!isRevealed) actions[name](entry);
+    }
+    return (
       <SessionCard
         session={session}
         detail={`${formatClockTime(plan.at, uses24HourClock)} · ${describeStatus(entry, lateOpeningDate)}`}
-        onPress={() => actions.openMenu(entry)}
+        onPress={() => runAction('openMenu')}
         accessibilityActions={swipeActions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           swipeActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
         }
         trailing={
-          <MainAction entry={entry} actions={actions} isLocked={lateOpeningDate !== null} />
+          <MainAction entry={entry} isLocked={lateOpeningDate !== null} onAction={runAction} />
         }
       />
-    </SwipeableRow>
-  );
+    );
+  }
+
+  return <SwipeableRow actions={swipeActions} renderContent={renderCard} />;
 }
 
-function MainAction({ entry, actions, isLocked }: PlanCardProps & { isLocked: boolean }) {
+interface MainActionProps {
+  entry: PlanEntry;
+  isLocked: boolean;
+  onAction: (name: keyof PlanActions) => void;
+}
+
+function MainAction({ entry, isLocked, onAction }: MainActionProps) {
   const { plan, session, status } = entry;
   const isDue = toCalendarDate(plan.at) <= toCalendarDate(useNow());
 
@@ -83,7 +94,8 @@ function MainAction({ entry, actions, isLocked }: PlanCardProps & { isLocked: bo
         size="small"
         label="Move it"
         accessibilityLabel={`Move it: ${session.title}`}
-        onPress={() => actions.editPlan(entry)}
+        onPress={() => onAction('editPlan')}
+        style={styles.moveButton}
       />
     );
   }
@@ -93,7 +105,7 @@ function MainAction({ entry, actions, isLocked }: PlanCardProps & { isLocked: bo
         icon="play"
         variant="accent"
         label={`Play ${session.title}`}
-        onPress={() => actions.playPlan(entry)}
+        onPress={() => onAction('playPlan')}
       />
     );
   }
@@ -103,11 +115,12 @@ function MainAction({ entry, actions, isLocked }: PlanCardProps & { isLocked: bo
       variant="plain"
       color="muted"
       label={`Options for ${session.title}`}
-      onPress={() => actions.openMenu(entry)}
+      onPress={() => onAction('openMenu')}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  moveButton: { paddingHorizontal: spacing.sm },
   doneMark: { width: sizes.touchTarget, alignItems: 'center' },
 });

@@ -18,11 +18,12 @@ export interface SwipeAction {
 
 interface SwipeableRowProps {
   actions: readonly SwipeAction[];
-  children: ReactNode;
+  /** The content ignores presses while `isRevealed`: they end a swipe or close the row. */
+  renderContent: (isRevealed: boolean) => ReactNode;
 }
 
 /** Reveals `actions` on a swipe to the left. Belongs inside the screen gutter. */
-export function SwipeableRow({ actions, children }: SwipeableRowProps) {
+export function SwipeableRow({ actions, renderContent }: SwipeableRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   // A closed row renders no buttons, so that screen readers and keyboards cannot reach hidden ones.
   const [isRevealed, setIsRevealed] = useState(false);
@@ -61,7 +62,7 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps) {
         </View>
       )}
     >
-      {children}
+      {renderContent(isRevealed)}
     </Swipeable>
   );
 }

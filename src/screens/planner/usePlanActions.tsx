@@ -7,6 +7,7 @@ import { useToast } from '../../context/ToastContext';
 import type { CalendarDate } from '../../domain/calendarDates';
 import { formatPlanTime } from '../../domain/planMessages';
 import { getPlanTarget, type PlanEntry } from '../../domain/plans';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { useDeletePlanMutation } from '../../hooks/usePlanRemoval';
@@ -32,6 +33,7 @@ export function usePlanActions(onMoved: (date: CalendarDate) => void): {
   const now = useNow();
   const { uses24HourClock } = useLocale();
   const { showToast } = useToast();
+  const attemptSave = useAttemptSave();
   const playSession = usePlaySession();
   const updatePlan = useUpdateRecordMutation('plannedSessions');
   const deletePlan = useDeletePlanMutation();
@@ -44,15 +46,10 @@ export function usePlanActions(onMoved: (date: CalendarDate) => void): {
     setOpenSheet(sheet);
   }
 
-  function setStatus({ plan }: PlanEntry, status: 'planned' | 'done') {
-    updatePlan.mutate(
-      { id: plan.id, status },
-      {
-        onSuccess: () =>
-          showToast({ message: status === 'done' ? 'Marked as done' : 'Marked as not done' }),
-        onError: () => showToast({ kind: 'error', message: "That couldn't be saved. Try again." }),
-      },
-    );
+  async function setStatus({ plan }: PlanEntry, status: 'planned' | 'done') {
+    const isSaved = await attemptSave(() => updatePlan.mutateAsync({ id: plan.id, status }));
+    if (isSaved)
+      showToast({ message: status === 'done' ? 'Marked as done' : 'Marked as not done' });
   }
 
   const actions: PlanActions = {

@@ -1,0 +1,88 @@
+import { expect, test } from '@playwright/test';
+
+import { setOffline, signIn, withDevPanel } from '../support/app';
+import { inspectScreen } from '../support/inspectScreen';
+import { createMember, syncRecords } from '../support/members';
+import {
+  createPlan,
+  enrollInProgram,
+  getPlanCard,
+  setPlannerClock,
+  swipePlanCard,
+} from '../support/plans';
+
+test.beforeEach(({ page }) => setPlannerClock(page));
+
+test('a planned week', async ({ page }) => {
+  const member = await createMember();
+  await syncRecords(member, {
+    plannedSessions: await Promise.all([
+      createPlan('Legs and glutes', '2027-01-11T07:00:00.000Z'),
+      createPlan('Core pilates', '2027-01-12T11:30:00.000Z', { status: 'done' }),
+      createPlan('Feel-good cardio', '2027-01-13T17:30:00.000Z'),
+      createPlan('Calm before sleep', '2027-01-15T20:00:00.000Z'),
+      createPlan('Just breathe', '2027-01-19T20:00:00.000Z', { reminderMin: 15 }),
+    ]),
+  });
+  await signIn(page, member, '/planner');
+  await expect(page.getByText('Reminders are off on this phone.')).toBeVisible();
+  await inspectScreen(page, 'planner-reminders-off');
+
+  await page.getByRole('button', { name: 'Turn on' }).click();
+  await expect(page.getByText('Reminders are off on this phone.')).toBeHidden();
+  await swipePlanCard(page, 'Calm before sleep');
+  await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
+  await inspectScreen(page, 'planner-week');
+
+  await page.getByRole('button', { name: 'Next week' }).click();
+  await setOffline(page, true);
+  await expect(page.getByRole('button', { name: 'Plan a session' })).toBeVisible();
+  await inspectScreen(page, 'planner-offline');
+
+  await getPlanCard(page, 'Just breathe').click();
+  await expect(page.getByRole('button', { name: 'Delete plan' })).toBeInViewport();
+  await inspectScreen(page, 'planner-menu');
+});
+
+test('the first plan', async ({ page }) => {
+  const member = await createMember();
+  await enrollInProgram(member, 'First Steps');
+  await signIn(page, member, '/planner');
+  await expect(page.getByRole('heading', { name: 'Nothing planned yet' })).toBeVisible();
+  await inspectScreen(page, 'planner-empty');
+
+  await withDevPanel(page, () => page.getByLabel('Deny calendar permission').check());
+  await page.getByRole('button', { name: 'Plan a session' }).click();
+  await expect(page.getByRole('heading', { name: 'Next in First Steps' })).toBeVisible();
+  await inspectScreen(page, 'planner-choose-session');
+
+  await page
+    .getByRole('button', { name: /^Back for more/ })
+    .first()
+    .click();
+  await page.getByRole('switch', { name: 'Add to calendar' }).click();
+  await inspectScreen(page, 'planner-sheet');
+
+  await page.getByLabel('Date').fill('2027-01-13');
+  await expect(page.getByText('That time has passed. Choose a later one.')).toBeVisible();
+  await inspectScreen(page, 'planner-sheet-past-time');
+
+  await page.getByLabel('Date').fill('2027-01-14');
+  await page.getByRole('button', { name: 'Save plan' }).click();
+  await expect(getPlanCard(page, 'Back for more')).toBeVisible();
+  await inspectScreen(page, 'planner-calendar-denied');
+});
+
+test('a program plan', async ({ page }) => {
+  const member = await createMember();
+  await signIn(page, member, `/programs/${await enrollInProgram(member, 'Daily Pilates')}`);
+  await page.getByRole('button', { name: 'Plan my program' }).click();
+  await expect(page.getByRole('button', { name: 'Plan 11 sessions' })).toBeInViewport();
+  await inspectScreen(page, 'planner-program-sheet');
+});
+
+test('a visitor', async ({ page }) => {
+  await page.goto('/planner');
+  await expect(page.getByRole('heading', { name: 'Make time for you' })).toBeVisible();
+  await inspectScreen(page, 'planner-visitor');
+});
