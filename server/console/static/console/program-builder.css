@@ -17,14 +17,10 @@
   position: relative;
   display: grid;
   gap: 10px;
-  grid-auto-rows: max-content;
   max-height: 62vh;
   overflow-y: auto;
 }
 .week {
-  /* Weeks that are scrolled out of view are not laid out. */
-  content-visibility: auto;
-  contain-intrinsic-height: auto 300px;
   padding: 12px;
   border: 1px solid var(--border);
   border-radius: 12px;
