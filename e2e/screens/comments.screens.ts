@@ -17,7 +17,7 @@ test('a thread, its composer and blocking', async ({ page }) => {
 
   await postComment(page, 'Thank you!');
   await inspectText(page, 'What shall we call you?', 'comments-name');
-  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 10, y: 10 } });
+  await page.keyboard.press('Escape');
   await expect(page.getByText('What shall we call you?')).toBeHidden();
   await fillField(page, 'Your comment', 'Lovely session. '.repeat(63));
   await inspectText(page, '7 over', 'comments-too-long');

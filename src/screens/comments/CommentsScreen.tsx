@@ -28,12 +28,12 @@ export function CommentsScreen({ route }: StackScreenProps<'Comments'>) {
 }
 
 function VisitorThread({ sessionId }: { sessionId: string }) {
-  const session = useSessionDetailQuery(sessionId).data;
+  const commentCount = useSessionDetailQuery(sessionId).data?.commentCount;
   return (
-    <ScrollScreen header={<ThreadHeader session={session} commentCount={session?.commentCount} />}>
+    <ScrollScreen header={<ThreadHeader sessionId={sessionId} commentCount={commentCount} />}>
       <VisitorState
         title="Join the conversation"
-        message="Comments stay between members and coaches. With an account, you can read them and ask your own questions."
+        message="Comments are for members and coaches. Create an account to read them."
       />
     </ScrollScreen>
   );
@@ -42,7 +42,8 @@ function VisitorThread({ sessionId }: { sessionId: string }) {
 function MemberThread({ sessionId }: { sessionId: string }) {
   const thread = useCommentThreadQuery(sessionId);
   const { data: session, refresh: refreshSession } = useSessionDetailQuery(sessionId);
-  const { comments, commentCount } = thread;
+  const { comments = [], commentCount } = thread;
+  const hasComments = comments.length > 0;
 
   // Session detail shows the count that is stored with the session.
   const sessionCount = session?.commentCount;
@@ -53,18 +54,16 @@ function MemberThread({ sessionId }: { sessionId: string }) {
 
   return (
     <Screen
-      header={<ThreadHeader session={session} commentCount={comments?.length && commentCount} />}
+      header={<ThreadHeader sessionId={sessionId} commentCount={hasComments ? commentCount : 0} />}
       footer={
-        comments && (
-          <ThreadFooter
-            sessionId={sessionId}
-            isClosed={session?.published === false}
-            comments={comments}
-          />
-        )
+        <ThreadFooter
+          sessionId={sessionId}
+          isClosed={session?.published === false}
+          comments={comments}
+        />
       }
     >
-      {comments?.length ? (
+      {hasComments ? (
         <CommentList sessionId={sessionId} thread={thread} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>

@@ -4,19 +4,20 @@ import { AppText } from '../../components/AppText';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SessionCard } from '../../components/SessionCard';
 import { formatMinutes } from '../../domain/durations';
-import type { Session } from '../../domain/models';
 import { formatCount } from '../../domain/text';
+import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 
 /** In a shorter window, the card and the keyboard together would cover the thread. */
 const MIN_HEIGHT_FOR_CARD = 700;
 
 interface ThreadHeaderProps {
-  session: Session | undefined;
+  sessionId: string;
   commentCount: number | undefined;
 }
 
-export function ThreadHeader({ session, commentCount }: ThreadHeaderProps) {
+export function ThreadHeader({ sessionId, commentCount }: ThreadHeaderProps) {
+  const session = useCatalogueQuery().data?.sessionsById.get(sessionId);
   const { height, fontScale } = useWindowDimensions();
   const title = commentCount ? formatCount(commentCount, 'comment') : 'Comments';
 

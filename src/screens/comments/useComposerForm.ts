@@ -31,7 +31,6 @@ export function useComposerForm({ sessionId, comments, storedDraft }: ComposerOp
   const form = useFormik<CommentDraft>({
     initialValues,
     validationSchema: commentFormSchema,
-    validateOnMount: true,
     async onSubmit() {
       if (profile?.displayName === DEFAULT_DISPLAY_NAME) setIsNameRequested(true);
       else await sendDraft();
