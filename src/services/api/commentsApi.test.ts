@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildComment, createThreadPhone, SESSION_ID } from '../../../test/commentThread';
 import { fetchCommentPage, refetchNewestPage } from './commentsApi';
