@@ -39,6 +39,7 @@ test('player and Session Complete', async ({ page }) => {
 
   await page.setViewportSize(LANDSCAPE);
   await expect(getButton(page, 'Show controls')).toBeVisible();
+  await expect(page.getByLabel('Pause')).toHaveCount(0);
   await inspectScreen(page, 'player-landscape-faded');
   await getButton(page, 'Show controls').click({ position: { x: 100, y: 150 } });
   await getButton(page, 'Pause').click();
@@ -84,6 +85,7 @@ test('player without chapters, and its interruptions', async ({ page }) => {
   await inspectScreen(page, 'player-no-chapters');
 
   await getButton(page, 'Lock the screen').click();
+  await expect(page.getByLabel('Pause')).toHaveCount(0);
   await inspectScreen(page, 'player-locked');
   await getButton(page, 'Hold to unlock').hover();
   await page.mouse.down();

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   belowVideo: { paddingTop: spacing.sm },
   overVideo: {
     alignSelf: 'center',
-    maxWidth: '80%',
+    marginBottom: spacing.xxs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.xs,

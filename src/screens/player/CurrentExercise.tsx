@@ -29,7 +29,7 @@ export function CurrentExercise({ isCompact }: { isCompact: boolean }) {
         <AppText
           variant={isCompact ? 'section' : 'subheading'}
           role="heading"
-          numberOfLines={isCompact ? 1 : 2}
+          numberOfLines={isCompact && !isLandscape ? 1 : 2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {exercise?.exerciseName ?? session.title}

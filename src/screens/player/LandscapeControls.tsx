@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
-import { colors, gradients, spacing } from '../../theme';
+import { colors, gradients, sizes, spacing } from '../../theme';
 import { CueCaption } from './CueCaption';
 import { CurrentExercise } from './CurrentExercise';
 import { FadingControls } from './FadingControls';
@@ -35,6 +35,8 @@ export function LandscapeControls() {
   const canFade = isRunning && castConnection?.status !== 'connected';
   if (!canFade && visibility === 'hidden') setVisibility('shown');
   const isVisible = !isTouchLocked && visibility !== 'hidden';
+  // The caption takes the space of the faded buttons, where it covers less of the coach.
+  const isCaptionLowered = !isTouchLocked && !isVisible;
 
   useEffect(() => {
     if (!canFade || isTouching || visibility !== 'shown') return;
@@ -56,7 +58,7 @@ export function LandscapeControls() {
     >
       <LinearGradient
         colors={SCRIM_COLORS}
-        locations={[0, 0.32, 0.58, 1]}
+        locations={[0.05, 0.36, 0.55, 0.95]}
         style={StyleSheet.absoluteFill}
       />
       <Pressable
@@ -69,7 +71,7 @@ export function LandscapeControls() {
       />
       <View style={[styles.layout, padding]}>
         <View style={styles.row}>
-          <FadingControls isVisible={isVisible}>
+          <FadingControls isVisible={isVisible} style={styles.close}>
             <CloseButton />
           </FadingControls>
           <View style={styles.exercise}>
@@ -81,15 +83,20 @@ export function LandscapeControls() {
           </FadingControls>
         </View>
         <View style={styles.middle}>
-          <CueCaption isCompact={isCompact} />
+          {!isCaptionLowered && <CueCaption isCompact={isCompact} />}
           <PlaybackNotice />
         </View>
         <View style={styles.row}>
           <SessionTimer kind="elapsed" />
           <View style={styles.transport}>
-            <FadingControls isVisible={isVisible}>
+            <FadingControls isVisible={isVisible} style={styles.transportButtons}>
               <TransportButtons playButtonSize={56} />
             </FadingControls>
+            {isCaptionLowered && (
+              <View style={styles.loweredCaption}>
+                <CueCaption isCompact={isCompact} />
+              </View>
+            )}
           </View>
           <SessionTimer kind="remaining" />
         </View>
@@ -109,8 +116,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  close: { width: sizes.touchTarget },
   exercise: { flex: 1, pointerEvents: 'none' },
   tools: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   middle: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  transport: { flex: 1, maxWidth: 320, pointerEvents: 'box-none' },
+  transport: { flex: 1, pointerEvents: 'box-none' },
+  transportButtons: { alignSelf: 'center', width: '100%', maxWidth: 320 },
+  loweredCaption: { position: 'absolute', bottom: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

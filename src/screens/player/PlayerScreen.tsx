@@ -106,7 +106,9 @@ function useFreeRotation() {
 }
 
 function KeepAwakeWhilePlaying() {
-  return usePlayerState(({ isPaused }) => isPaused) ? null : <KeepAwake />;
+  return usePlayerState(({ isPaused, source }) => !isPaused && source !== null) ? (
+    <KeepAwake />
+  ) : null;
 }
 
 function KeepAwake() {

@@ -15,6 +15,9 @@ import { usePlayer, usePlayerState } from './PlayerContext';
 export function VideoStage() {
   const { controller, session, castConnection, isLandscape } = usePlayer();
   const source = usePlayerState((state) => state.source);
+  const isLoading = usePlayerState(
+    ({ status }) => status === 'loading' || status === 'reconnecting',
+  );
   const { isMuted, isPending } = usePlayerPreferences();
   useEffect(() => controller.setMuted(isMuted), [controller, isMuted]);
 
@@ -23,7 +26,7 @@ export function VideoStage() {
   const isCasting = castConnection?.status === 'connected';
   return (
     <View style={isLandscape ? StyleSheet.absoluteFill : styles.portraitStage}>
-      {(!isPlayable || isCasting) && (
+      {(!isPlayable || isCasting || isLoading) && (
         <Thumbnail url={session.thumbUrl} isDimmed style={styles.poster} />
       )}
       {isPlayable && isCasting && <CastVideo key={source.loadIndex} url={source.url} />}
