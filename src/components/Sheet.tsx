@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useReducer, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useVisibleDialog } from '../context/DialogContext';
@@ -67,10 +68,13 @@ function MountedSheet({
     return () => clearTimeout(timer);
   }, [isVisible, isPresented]);
 
-  // ActionSheet keeps the first `onRequestClose` it receives, so the current handler is read from a ref.
-  const closeHandlerRef = useRef(onClose);
+  // ActionSheet keeps its first `onRequestClose`, even after unmounting, so the handler is in a ref.
+  const closeHandlerRef = useRef<(() => void) | null>(null);
   useEffect(() => {
     closeHandlerRef.current = dialog ? () => dialog.close(null) : onClose;
+    return () => {
+      closeHandlerRef.current = null;
+    };
   });
 
   // ActionSheet recomputes its position only when its own size changes, and not when the window's
@@ -78,52 +82,63 @@ function MountedSheet({
   const [extraPadding, toggleExtraPadding] = useReducer((padding) => 1 - padding, 0);
 
   function handleCloseRequest() {
-    closeHandlerRef.current();
+    closeHandlerRef.current?.();
     return false;
   }
 
+  if (!isOldest || !(isVisible || isPresented)) return null;
+
+  // ActionSheet's own Modal takes no accessible name, so the sheet is drawn inside this one.
   return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled
-      animated={!isMotionReduced}
-      drawUnderStatusBar={false}
-      overlayColor={colors.backgroundDeep}
-      defaultOverlayOpacity={0.7}
-      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
-      containerStyle={styles.sheet}
-      indicatorStyle={styles.handle}
-      onBeforeShow={() => setIsPresented(true)}
-      onClose={() => setIsPresented(false)}
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title ?? 'Details'}
       onRequestClose={handleCloseRequest}
-      ExtraOverlayComponent={
-        <>
-          <View style={styles.windowProbe} onLayout={toggleExtraPadding} />
-          <DialogHost />
-          <ToastHost />
-        </>
-      }
     >
-      <View
-        aria-hidden={dialog !== null}
-        collapsable={false}
-        onAccessibilityEscape={handleCloseRequest}
-        style={[styles.body, { paddingTop: extraPadding }]}
-      >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {title ? (
-            <View style={styles.titles}>
-              <AppText variant="heading" role="heading">
-                {title}
-              </AppText>
-              {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-            </View>
-          ) : null}
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
-    </ActionSheet>
+      <GestureHandlerRootView style={styles.root} onLayout={toggleExtraPadding}>
+        <ActionSheet
+          ref={sheetRef}
+          isModal={false}
+          gestureEnabled
+          animated={!isMotionReduced}
+          drawUnderStatusBar={false}
+          overlayColor={colors.backgroundDeep}
+          defaultOverlayOpacity={0.7}
+          backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+          containerStyle={styles.sheet}
+          indicatorStyle={styles.handle}
+          onBeforeShow={() => setIsPresented(true)}
+          onClose={() => setIsPresented(false)}
+          onRequestClose={handleCloseRequest}
+          zIndex={1}
+        >
+          <View
+            aria-hidden={dialog !== null}
+            collapsable={false}
+            onAccessibilityEscape={handleCloseRequest}
+            style={[styles.body, { paddingTop: extraPadding }]}
+          >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {title ? (
+                <View style={styles.titles}>
+                  <AppText variant="heading" role="heading">
+                    {title}
+                  </AppText>
+                  {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+                </View>
+              ) : null}
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </ActionSheet>
+        <DialogHost />
+        <ToastHost />
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 
@@ -136,7 +151,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sheet,
   },
   handle: { width: 40, height: 4, marginTop: spacing.sm, backgroundColor: colors.borderInput },
-  windowProbe: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  root: { flex: 1 },
   body: { flexShrink: 1 },
   content: {
     gap: spacing.md,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { assert, property, shuffledSubarray } from 'fast-check';
 
 import { buildSession } from '../../test/builders';
 import type { Equipment, Session } from './models';
@@ -47,9 +47,9 @@ describe('text', () => {
   });
 
   it('gives the same result for any order and case of the words', () => {
-    const words = fc.shuffledSubarray(['core', 'PILATES', 'Inès', 'roy'], { minLength: 1 });
-    fc.assert(
-      fc.property(words, (query) => {
+    const words = shuffledSubarray(['core', 'PILATES', 'Inès', 'roy'], { minLength: 1 });
+    assert(
+      property(words, (query) => {
         expect(findIds(sessions, query.join('  '))).toEqual(['core']);
       }),
       { seed: 1 },
