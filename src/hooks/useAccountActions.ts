@@ -11,6 +11,7 @@ import { deleteAccount, fetchUser, type AccountDeletionRequest } from '../servic
 import { getErrorMessage } from '../services/api/apiError';
 import type { AppServices } from '../services/appServices';
 import { countQueuedPhotos, uploadQueuedPhotos } from '../services/photos/photoQueue';
+import { closeResumeState, RESUME_STATES } from '../services/playback/resumeStates';
 
 async function sendQueuedWrites(services: AppServices, account: Account): Promise<void> {
   await account.sync.synchronize();
@@ -22,35 +23,41 @@ async function countUnsentWrites(account: Account): Promise<number> {
   return queuedCount + rejections.length + (await countQueuedPhotos(account));
 }
 
-/** Sends queued writes first, and asks before discarding any that remain. */
+/** Logs unfinished sessions and sends queued writes first, and asks before discarding any. */
 export function useSignOutMutation() {
   const services = useServices();
   const account = useRequiredAccount();
   const { confirm } = useDialog();
   const { showToast } = useToast();
+
+  const confirmSignOut = () =>
+    confirm({
+      title: 'Sign out?',
+      message: "We'll save everything to your account, then remove it from this phone.",
+      icon: 'log-out-outline',
+      confirmLabel: 'Sign out',
+    });
+
+  const confirmLoss = (unsentCount: number) =>
+    confirm({
+      title: 'Some changes would be lost',
+      message: `This phone has ${formatCount(unsentCount, 'change')} not yet saved to your account. Stay signed in and connect to keep everything.`,
+      icon: 'cloud-offline-outline',
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+    });
+
   return useMutation({
     async mutationFn() {
+      if (!(await confirmSignOut())) return;
+      for (const progress of await account.documents.list(RESUME_STATES)) {
+        await closeResumeState(account, progress);
+      }
       // A failure to send shows in the count below.
       await sendQueuedWrites(services, account).catch(() => undefined);
       const unsentCount = await countUnsentWrites(account);
-      const isConfirmed = await confirm(
-        unsentCount === 0
-          ? {
-              title: 'Sign out?',
-              message: 'Everything is saved to your account, and will be removed from this phone.',
-              icon: 'log-out-outline',
-              confirmLabel: 'Sign out',
-            }
-          : {
-              title: 'Some changes would be lost',
-              message: `This phone has ${formatCount(unsentCount, 'change')} not yet saved to your account. Stay signed in and connect to keep everything.`,
-              icon: 'cloud-offline-outline',
-              confirmLabel: 'Sign out anyway',
-              cancelLabel: 'Stay signed in',
-              isDestructive: true,
-            },
-      );
-      if (isConfirmed) await services.auth.signOut();
+      if (unsentCount === 0 || (await confirmLoss(unsentCount))) await services.auth.signOut();
     },
     onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
   });

@@ -1,10 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildSession } from '../../../test/builders';
 import { launchApp, renderApp } from '../../../test/renderApp';
 import { createTestPhone } from '../../../test/testPhone';
 import { fillField, pressButton } from '../../../test/userActions';
+import { createProgress, moveProgress } from '../../domain/playback';
+import { RESUME_STATES } from '../../services/playback/resumeStates';
 
 const findWelcome = () => screen.findByRole('button', { name: 'Browse the sessions' });
+
+async function signOut() {
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+}
 
 async function renderWithQueuedNote() {
   const phone = createTestPhone();
@@ -28,17 +37,28 @@ test('"Hide weight and calories" is saved to the profile', async () => {
 test('signing out returns to Welcome', async () => {
   await renderApp({ path: 'profile' });
 
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
+  await signOut();
 
   expect(await findWelcome()).toBeOnTheScreen();
+});
+
+test('signing out saves an unfinished session as a log', async () => {
+  const phone = createTestPhone();
+  const account = await phone.signIn();
+  const progress = createProgress(buildSession(), null, 'log', new Date());
+  await account.documents.put(RESUME_STATES, moveProgress(progress, 300, 300), progress.sessionId);
+  launchApp(phone, 'profile');
+
+  await signOut();
+
+  await findWelcome();
+  expect(phone.server.records.list('workoutLogs')).toMatchObject([{ activeSec: 300 }]);
 });
 
 test('signing out warns about a change that could not be sent', async () => {
   await renderWithQueuedNote();
 
-  await pressButton('Sign out');
+  await signOut();
 
   expect(await screen.findByText(/1 change not yet saved/)).toBeOnTheScreen();
 });
