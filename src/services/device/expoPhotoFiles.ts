@@ -30,5 +30,8 @@ export const expoPhotoFiles: PhotoFiles = {
   },
   remove: async (userId, photoId) => deleteIfPresent(getFile(userId, photoId)),
   removeAll: async (userId) => deleteIfPresent(getDirectory(userId)),
-  removePickedFile: async (uri) => deleteIfPresent(new File(uri)),
+  async removePickedFile(uri) {
+    // A URI outside the cache is not the picker's copy, and could be the user's original.
+    if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+  },
 };
