@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPhoto, buildPhotoDetails } from '../../test/photoBuilders';
 import { getPhotoFormValues } from './photoForm';

@@ -1,5 +1,5 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildSession, buildWorkoutLog } from '../../test/builders';
 import { describeInTimeZones } from '../../test/timeZones';

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -50,6 +50,8 @@ export function PhotoComparisonScreen({ navigation }: StackScreenProps<'PhotoCom
 
 function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; defaults: Comparison }) {
   const now = useNow();
+  // At least a portrait photo's 3:4, so that a short screen scrolls instead of cropping the head.
+  const sliderHeight = ((useWindowDimensions().width - 2 * spacing.gutter) * 4) / 3;
   const [mode, setMode] = useState<keyof typeof MODE_LABELS>('sideBySide');
   const [activeSide, setActiveSide] = useState<Side>('before');
   const [chosenIds, setChosenIds] = useState<Partial<Record<Side, string>>>({});
@@ -60,7 +62,7 @@ function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; default
   return (
     <>
       <SegmentedControl label="Layout" options={MODE_OPTIONS} value={mode} onChange={setMode} />
-      <View style={styles.stage}>
+      <View style={[styles.stage, mode === 'slider' && { minHeight: sliderHeight }]}>
         {mode === 'slider' ? (
           <ComparisonSlider before={getPhoto('before')} after={getPhoto('after')} />
         ) : (
@@ -106,5 +108,5 @@ const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: 220, flexDirection: 'row', gap: spacing.xs },
   half: { flex: 1, alignSelf: 'center', aspectRatio: 9 / 16, borderRadius: radii.md },
   sides: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  side: { flexGrow: 1 },
+  side: { flexGrow: 1, flexBasis: 130 },
 });

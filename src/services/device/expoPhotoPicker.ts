@@ -10,25 +10,14 @@ import type { PhotoPicker } from './photoPicker';
 
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], exif: true };
 
-/** What expo-image-picker throws on Android and iOS when the system refuses a permission. */
-const PERMISSION_ERROR_CODES: unknown[] = [
-  'ERR_USER_REJECTED_PERMISSIONS',
-  'ERR_MISSING_PHOTO_LIBRARY_PERMISSION',
-];
-
 export const expoPhotoPicker: PhotoPicker = {
   async pickPhoto(source) {
     // The system's library picker shares only the chosen picture, so the app requests no access.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
 
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    try {
-      const asset = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
-      if (!asset) return 'cancelled';
-      return { uri: asset.uri, captureDate: parseExifDate(asset.exif?.DateTimeOriginal) };
-    } catch (error) {
-      if (PERMISSION_ERROR_CODES.includes((error as { code?: string }).code)) return 'denied';
-      throw error;
-    }
+    const asset = (await launchPicker(PICKER_OPTIONS)).assets?.[0];
+    if (!asset) return 'cancelled';
+    return { uri: asset.uri, captureDate: parseExifDate(asset.exif?.DateTimeOriginal) };
   },
 };

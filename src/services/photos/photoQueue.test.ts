@@ -74,7 +74,7 @@ test('a lost reply does not duplicate the photo', async () => {
   queue.server.addRoute('POST /photos', async (request) => {
     await queue.handleUpload(request);
     queue.server.addRoute('POST /photos', queue.handleUpload);
-    return 'unreachable';
+    return 'unreachable' as const;
   });
   await expect(queue.sendQueue()).rejects.toMatchObject({ code: 'unreachable' });
   await queue.refreshList();

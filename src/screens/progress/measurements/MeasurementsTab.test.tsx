@@ -12,8 +12,9 @@ const openMeasurements = (entries: Partial<Measurement>[] = [], profile?: Partia
     profile,
   });
 
-const pressButton = async (name: string | RegExp) =>
+async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 async function saveField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -64,6 +64,9 @@ export function TrendCard({ measurements, field, units }: TrendCardProps) {
   return (
     <Card style={styles.card}>
       <View accessible>
+        <AppText variant="overline" color="muted">
+          {label}
+        </AppText>
         <AppText variant="display">
           {formatDecimal(last.value)}
           <AppText color="muted">{` ${unit.symbol}`}</AppText>

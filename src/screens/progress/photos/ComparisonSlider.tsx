@@ -21,10 +21,23 @@ export function ComparisonSlider({ before, after }: Comparison) {
   const percent = useSharedValue(INITIAL_PERCENT);
   const [settledPercent, setSettledPercent] = useState(INITIAL_PERCENT);
 
-  const drag = Gesture.Pan()
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ x }) => percent.set(clamp((x / width) * 100, 0, 100)))
-    .onEnd(() => scheduleOnRN(setSettledPercent, Math.round(percent.get())));
+  function moveDivider({ x }: { x: number }) {
+    'worklet';
+    percent.set(clamp((x / width) * 100, 0, 100));
+  }
+
+  function settleDivider() {
+    'worklet';
+    scheduleOnRN(setSettledPercent, Math.round(percent.get()));
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(moveDivider)
+      .onEnd(settleDivider),
+    Gesture.Tap().maxDistance(DRAG_THRESHOLD).onStart(moveDivider).onEnd(settleDivider),
+  );
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const step = nativeEvent.actionName === 'increment' ? STEP_PERCENT : -STEP_PERCENT;
@@ -42,7 +55,7 @@ export function ComparisonSlider({ before, after }: Comparison) {
   }));
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

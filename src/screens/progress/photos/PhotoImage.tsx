@@ -40,9 +40,11 @@ export const PhotoImage = memo(function PhotoImage({ photo, style, ...props }: P
 type SourceProps = Omit<PhotoImageProps, 'photo' | 'style'>;
 
 function UploadedImage({ path, size, ...imageProps }: SourceProps & { path: string }) {
-  const { source, hasFailed, handleError, retry } = usePrivateImage(path);
+  const { source, attemptIndex, hasFailed, handleError, retry } = usePrivateImage(path);
   if (hasFailed) return <ImageFailure size={size} onRetry={retry} />;
-  return <MemoryCachedImage source={source} onError={handleError} {...imageProps} />;
+  return (
+    <MemoryCachedImage key={attemptIndex} source={source} onError={handleError} {...imageProps} />
+  );
 }
 
 function QueuedImage({ photoId, contentFit, label }: SourceProps & { photoId: string }) {
@@ -87,7 +89,7 @@ function ImageFailure({ size, onRetry }: Pick<SourceProps, 'size'> & { onRetry: 
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', backgroundColor: colors.surfacePressed },
+  frame: { overflow: 'hidden', backgroundColor: colors.surface },
   failure: {
     flex: 1,
     alignItems: 'center',

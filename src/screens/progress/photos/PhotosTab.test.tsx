@@ -21,7 +21,10 @@ async function openPhotos(photos: Partial<PhotoDetails>[] = []) {
 }
 
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
-const pressButton = async (name: string | RegExp) => fireEvent.press(await findButton(name));
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await findButton(name));
+}
 
 async function pickFirstPhoto(source = 'Choose from library') {
   await pressButton('Add my first photo');
@@ -153,12 +156,13 @@ describe('a private image', () => {
   });
 
   test('that failed offline loads on reconnection', async () => {
-    const { isOffline } = await openPhotos([{}]);
+    const { isOffline, server } = await openPhotos([{}]);
     await pressButton('Front photo, 12 June 2026');
     act(() => isOffline.set(true));
     await failImage();
     expect(screen.getByText('Connect to see this photo.')).toBeOnTheScreen();
     act(() => isOffline.set(false));
+    act(() => server.publishEvent({ type: 'ready' }));
     expect(await screen.findByLabelText('Front photo, 12 June 2026')).toBeOnTheScreen();
   });
 });

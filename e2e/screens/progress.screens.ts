@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test, type Page } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
+
+import { toCalendarDate } from '../../src/domain/calendarDates';
+import { buildMeasurement, buildWorkoutLog } from '../../test/builders';
+import { setOffline, signIn } from '../support/app';
+import { inspectScreen } from '../support/inspectScreen';
+import { createMember, getCatalogue, syncRecords } from '../support/members';
+import { getIllustrationPath, pickPhoto, uploadPhoto } from '../support/progress';
+
+const LOG_DAYS_AGO = [0, 1, 3, 8, 9, 10, 12, 22, 24, 25, 29, 31, 37, 38, 44, 46, 51, 60, 66];
+
+const getPastDate = (daysAgo: number) => toCalendarDate(subDays(new Date(), daysAgo));
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).first().click();
+
+async function inspectState(page: Page, name: string, visibleText: string | RegExp) {
+  await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
+  await inspectScreen(page, `progress-${name}`);
+}
+
+test('visitor and empty states', async ({ page, context }) => {
+  await page.goto('/progress');
+  await inspectState(page, 'visitor', 'See how far you’ve come');
+  await signIn(page, await createMember(), '/progress');
+  await inspectState(page, 'stats-empty', 'Your first session starts here');
+  await page.getByRole('tab', { name: 'Measurements' }).click();
+  await inspectState(page, 'measurements-empty', 'No measurements yet');
+  await page.getByRole('tab', { name: 'Photos' }).click();
+  await inspectState(page, 'photos-empty', 'No photos yet');
+
+  await context.grantPermissions([]);
+  await pressButton(page, 'Add my first photo');
+  await inspectState(page, 'photo-source', 'Choose from library');
+  await pressButton(page, 'Take a photo');
+  await inspectState(page, 'camera-denied', 'Allow camera access');
+});
+
+test('statistics and measurements', async ({ page }) => {
+  const member = await createMember();
+  const { sessions } = await getCatalogue();
+  const workoutLogs = LOG_DAYS_AGO.map((daysAgo, index) => {
+    const { id: sessionId, durationSec = 600 } = sessions[index * 41] ?? {};
+    return buildWorkoutLog({
+      id: randomUUID(),
+      sessionId,
+      startedAt: subDays(new Date(), daysAgo).toISOString(),
+      activeSec: durationSec,
+      calories: Math.round(durationSec / 16),
+      isCaloriesEstimated: daysAgo > 50,
+    });
+  });
+  const measurements = [
+    { date: getPastDate(100), waistCm: 76, weightKg: 68 },
+    { date: getPastDate(77), waistCm: 75 },
+    { date: getPastDate(55), waistCm: 74.5 },
+    { date: getPastDate(26), waistCm: 73, weightKg: 66.4 },
+    { date: getPastDate(1), waistCm: 72, hipsCm: 98 },
+  ].map((entry) => buildMeasurement({ id: randomUUID(), ...entry }));
+  await syncRecords(member, { workoutLogs, measurements });
+
+  await signIn(page, member, '/progress');
+  await inspectState(page, 'stats', 'By activity');
+  await page.getByRole('button', { name: /Yesterday/ }).scrollIntoViewIfNeeded();
+  await inspectState(page, 'history', 'History');
+
+  await page.getByRole('tab', { name: 'Measurements' }).click();
+  await inspectState(page, 'measurements', /^−4 cm since/);
+  await page.getByRole('radio', { name: 'Hips' }).click();
+  await inspectState(page, 'trend-single', /^First entry/);
+
+  await pressButton(page, /Hips 98 cm$/);
+  await page.getByRole('textbox', { name: 'Weight' }).fill('650');
+  await pressButton(page, 'Save');
+  await inspectState(page, 'measurement-form', 'Enter a value between 20 and 300 kg.');
+  await page.getByRole('textbox', { name: 'Weight' }).fill('65');
+  await pressButton(page, 'Save');
+  await inspectState(page, 'weight-offer', 'Use 65 kg for calories?');
+});
+
+test('photos', async ({ page }) => {
+  const member = await createMember();
+  await uploadPhoto(member, getPastDate(90), 'front', 'dumbbell-squat');
+  await uploadPhoto(member, getPastDate(90), 'side', 'barre-arabesque');
+  await uploadPhoto(member, getPastDate(7), 'front', 'dumbbell-overhead-press');
+  await uploadPhoto(member, getPastDate(7), 'side', 'cardio-high-knees');
+  await uploadPhoto(member, getPastDate(7), 'back', 'yoga-tree');
+
+  await signIn(page, member, '/progress?tab=photos');
+  await inspectState(page, 'photos', 'Only you can see your photos.');
+  await pressButton(page, /^Front photo/);
+  await inspectState(page, 'photo', '1 of 5');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Compare');
+  await inspectState(page, 'comparison', 'Side by side');
+  await page.getByRole('radio', { name: 'Slider' }).click();
+  await expect(page.getByRole('slider')).toBeVisible();
+  await inspectScreen(page, 'progress-comparison-slider');
+  await pressButton(page, 'Back');
+
+  await setOffline(page, true);
+  await pickPhoto(page, getIllustrationPath('yoga-warrior-two'));
+  await inspectState(page, 'photo-form', 'Save photo');
+  await pressButton(page, 'Save photo');
+  await inspectState(page, 'photos-offline', /^Waiting$/);
+});
