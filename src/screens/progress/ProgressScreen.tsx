@@ -9,6 +9,7 @@ import { TabTitle } from '../../components/TabTitle';
 import { VisitorState } from '../../components/VisitorState';
 import { useAccount } from '../../context/AuthContext';
 import { listOptions } from '../../domain/labels';
+import { useRecordsQuery } from '../../hooks/useRecords';
 import type { TabScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { MeasurementsTab } from './measurements/MeasurementsTab';
@@ -20,6 +21,8 @@ const TAB_OPTIONS = listOptions({ stats: 'Stats', measurements: 'Measurements', 
 
 export function ProgressScreen({ route, navigation }: TabScreenProps<'Progress'>) {
   const account = useAccount();
+  // Read ahead, so that the Measurements tab opens without a skeleton.
+  useRecordsQuery('measurements');
   const [isSourceSheetVisible, setIsSourceSheetVisible] = useState(false);
   const tab = TAB_OPTIONS.find(({ value }) => value === route.params?.tab)?.value ?? 'stats';
 

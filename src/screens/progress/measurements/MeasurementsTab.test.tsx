@@ -3,6 +3,7 @@ import { Circle } from 'react-native-svg';
 
 import { buildMeasurement } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+import { fillField, pressButton } from '../../../../test/userActions';
 import type { Measurement, Profile } from '../../../domain/models';
 
 const openMeasurements = (entries: Partial<Measurement>[] = [], profile?: Partial<Profile>) =>
@@ -12,12 +13,9 @@ const openMeasurements = (entries: Partial<Measurement>[] = [], profile?: Partia
     profile,
   });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function saveField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fillField(label, text);
   await pressButton('Save');
 }
 
@@ -103,7 +101,7 @@ test('an edit keeps a hidden weight without showing it', async () => {
 test('leaving a filled form asks first', async () => {
   await openMeasurements();
   await pressButton('Add my first entry');
-  fireEvent.changeText(await screen.findByLabelText('Waist'), '72');
+  await fillField('Waist', '72');
   await pressButton('Back');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Waist')).toHaveDisplayValue('72');

@@ -8,7 +8,7 @@ import { useNow } from '../../../hooks/useNow';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../../theme';
 import { PhotoImage } from './PhotoImage';
 
-const ITEM_WIDTH = 80;
+const ITEM_WIDTH = 86;
 
 interface PhotoStripProps {
   label: string;

@@ -8,6 +8,7 @@ import { buildPhoto } from '../../../../test/photoBuilders';
 import { PICKED_PHOTO_URI } from '../../../../test/photoPicker';
 import { launchApp } from '../../../../test/renderApp';
 import { createTestPhone } from '../../../../test/testPhone';
+import { pressButton } from '../../../../test/userActions';
 import type { PhotoDetails } from '../../../domain/photos';
 
 const THREE_DATES = [{ date: '2026-01-05' }, { date: '2026-03-05' }, { date: '2026-06-05' }];
@@ -22,9 +23,6 @@ async function openPhotos(photos: Partial<PhotoDetails>[] = []) {
 
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await findButton(name));
-}
 
 async function pickFirstPhoto(source = 'Choose from library') {
   await pressButton('Add my first photo');
