@@ -13,7 +13,6 @@ const openMeasurements = (entries: Partial<Measurement>[] = [], profile?: Partia
     profile,
   });
 
-
 async function saveField(label: string, text: string) {
   await fillField(label, text);
   await pressButton('Save');

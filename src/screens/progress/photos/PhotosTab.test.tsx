@@ -23,7 +23,6 @@ async function openPhotos(photos: Partial<PhotoDetails>[] = []) {
 
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
-
 async function pickFirstPhoto(source = 'Choose from library') {
   await pressButton('Add my first photo');
   await pressButton(source);
