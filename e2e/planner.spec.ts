@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { setOffline, signIn, withDevPanel } from './support/app';
-import { createMember, findSession, syncRecords, type Member } from './support/members';
+import { callApi, createMember, findSession, syncRecords, type Member } from './support/members';
 import {
   enrollInProgram,
   getPlanCard,
@@ -16,6 +16,8 @@ test.beforeEach(({ page }) => setPlannerClock(page));
 
 async function openSession(page: Page): Promise<Member> {
   const member = await createMember();
+  // A trial could end before the page's fixed date, which would pause reminders.
+  await callApi('POST /dev/billing/events', { member, body: { type: 'purchased' } });
   await signIn(page, member, `/sessions/${(await findSession(TITLE)).id}`);
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
   return member;

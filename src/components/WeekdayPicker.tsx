@@ -1,7 +1,7 @@
 import type { Day } from 'date-fns';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getWeekStart, listWeekDays, toLocalDate } from '../domain/calendarDates';
+import { DAYS_PER_WEEK, getWeekStart, listWeekDays, toLocalDate } from '../domain/calendarDates';
 import { formatShortWeekday, formatWeekday } from '../domain/dateFormats';
 import { useLocale } from '../hooks/useLocale';
 import { useNow } from '../hooks/useNow';
@@ -20,10 +20,12 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ label, value, onChange, error }: WeekdayPickerProps) {
   const dates = listWeekDays(getWeekStart(useNow(), useLocale().weekStartsOn));
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width - 2 * spacing.gutter >= DAYS_PER_WEEK * sizes.touchTarget * fontScale;
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
-      <View role="group" aria-label={label} style={styles.days}>
+      <View role="group" aria-label={label} style={fitsOneRow ? styles.row : styles.grid}>
         {dates.map((date) => {
           const weekday = toLocalDate(date).getDay() as Day;
           const isSelected = value.includes(weekday);
@@ -37,7 +39,7 @@ export function WeekdayPicker({ label, value, onChange, error }: WeekdayPickerPr
               onPress={() =>
                 onChange(isSelected ? value.filter((day) => day !== weekday) : [...value, weekday])
               }
-              style={styles.day}
+              style={[styles.day, !fitsOneRow && styles.gridDay]}
             />
           );
         })}
@@ -49,6 +51,8 @@ export function WeekdayPicker({ label, value, onChange, error }: WeekdayPickerPr
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   day: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xxs },
+  gridDay: { minWidth: '23%' },
 });
