@@ -1,5 +1,5 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeInTimeZones, setTimeZone } from '../../test/timeZones';
 import { addCalendarDays } from './calendarDates';

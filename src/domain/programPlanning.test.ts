@@ -1,6 +1,6 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
 import type { Day } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   buildEnrollment,
