@@ -44,9 +44,13 @@ describe('session suggestions', () => {
     buildSession({ id: 'recovery', level: 'postpartum', isRecovery: true }),
     buildSession({ id: 'postpartum', level: 'postpartum' }),
     buildSession({ id: 'postpartum-jumps', level: 'postpartum', isLowImpact: false }),
-    buildSession({ id: 'gentle' }),
-    buildSession({ id: 'mentions-baby', description: 'Quiet enough while the baby sleeps.' }),
-    buildSession({ id: 'weight-loss' }),
+    buildSession({ id: 'gentle', activity: 'yoga' }),
+    buildSession({
+      id: 'mentions-baby',
+      activity: 'yoga',
+      description: 'Quiet enough while the baby sleeps.',
+    }),
+    buildSession({ id: 'weight-loss', activity: 'yoga' }),
     buildSession({ id: 'cardio', activity: 'cardio', isLowImpact: false }),
     buildSession({ id: 'advanced', level: 'advanced' }),
     buildSession({ id: 'fathers', audience: 'fathers' }),
@@ -132,7 +136,7 @@ describe('session suggestions', () => {
 
 describe('program recommendations', () => {
   const sessions = [
-    buildSession({ id: 'gentle' }),
+    buildSession({ id: 'gentle', activity: 'yoga' }),
     buildSession({ id: 'jumps', isLowImpact: false }),
   ];
   const programFields: Partial<Program>[] = [

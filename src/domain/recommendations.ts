@@ -38,7 +38,7 @@ const SUGGESTION_COUNT = 8;
 const RECENT_LOG_DAYS = 7;
 const RECENT_PROGRAM_WEEKS = 4;
 const USER_LEVELS: readonly SessionLevel[] = ['beginner', 'intermediate', 'advanced'];
-const GENTLE_ACTIVITIES: readonly Activity[] = ['relaxation', 'stretching', 'yoga', 'pilates'];
+const GENTLE_ACTIVITIES: readonly Activity[] = ['relaxation', 'stretching', 'yoga'];
 /** The catalogue has no flag for a general session whose text mentions these subjects. */
 const SENSITIVE_TEXT_PATTERN =
   /\b(bab(y|ies)|newborn|bump|pregnan|birth|p(re|ost)natal|postpartum|pram|buggy|feeding|nap\b|naps\b|weight.loss)/i;
@@ -86,7 +86,7 @@ function hasSensitiveText({ title, description }: Content): boolean {
   return SENSITIVE_TEXT_PATTERN.test(`${title} ${description}`);
 }
 
-export function isGentleSession(session: Session): boolean {
+function isGentleSession(session: Session): boolean {
   return (
     session.level === 'beginner' &&
     session.isLowImpact &&

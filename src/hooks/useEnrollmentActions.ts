@@ -21,6 +21,15 @@ export function useEnrollmentActions(): EnrollmentActions {
 
   /** Resolves with the instant from which logs count, or with null when the user cancels. */
   async function chooseStartInstant({ enrollment, state, progress }: ProgramSummary) {
+    if (state === 'completed') {
+      const isConfirmed = await confirm({
+        title: 'Start again?',
+        message: 'The progress bar goes back to the beginning. Your history stays.',
+        icon: 'refresh',
+        confirmLabel: 'Start over',
+      });
+      if (!isConfirmed) return null;
+    }
     if (state !== 'paused' || !enrollment) return new Date().toISOString();
     const choice = await choose({
       title: 'Welcome back',

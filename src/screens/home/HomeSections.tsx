@@ -7,6 +7,8 @@ import { ProgramCard } from '../../components/ProgramCard';
 import { ProgramCelebration } from '../../components/ProgramCelebration';
 import { UnlockCard } from '../../components/UnlockCard';
 import { describeStageWeek, selectHomePrograms } from '../../domain/home';
+import type { RecommendationContext } from '../../domain/recommendations';
+import { getSafetyPeriod } from '../../domain/safety';
 import type { ProgramsData } from '../../hooks/usePrograms';
 import { HERO_HEIGHT, NextSessionHero } from './NextSessionHero';
 import { ProgramCarousel } from './ProgramCarousel';
@@ -15,6 +17,11 @@ import { StagePrompt } from './StagePrompt';
 import { TimeSuggestions } from './TimeSuggestions';
 
 const RECOMMENDED_PROGRAM_COUNT = 5;
+
+function getOfferOverline({ stage, now }: RecommendationContext): string {
+  if (!stage) return 'A good place to start';
+  return getSafetyPeriod(stage, now) === 'gentle' ? 'When you’re ready' : 'Your program to start';
+}
 
 export function HomeSections({ data }: { data: ProgramsData }) {
   const { summaries, context, logs } = data;
@@ -40,7 +47,7 @@ export function HomeSections({ data }: { data: ProgramsData }) {
         <FadeIn>
           <ProgramCard
             summary={offeredProgram}
-            overline={stage ? 'Your program to start' : 'A good place to start'}
+            overline={getOfferOverline(context)}
             tag={stageWeek?.title}
             style={{ minHeight: HERO_HEIGHT }}
           />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { StagePicker } from '../../components/StagePicker';
@@ -37,8 +38,15 @@ function StageForm({ profile, stage }: MemberRecordsProps) {
   });
   const { allowLeaving } = useDiscardGuard(form.dirty);
 
+  // On a small phone the date field and its error lie below the visible area.
+  const scrollRef = useRef<ScrollView>(null);
+  const { submitCount, isValid } = form;
+  useEffect(() => {
+    if (submitCount > 0 && !isValid) scrollRef.current?.scrollToEnd();
+  }, [submitCount, isValid]);
+
   return (
-    <FormScreen title={TITLE} form={form}>
+    <FormScreen title={TITLE} form={form} scrollRef={scrollRef}>
       <AppText color="muted">Your suggestions and dated programs follow your stage.</AppText>
       <StagePicker />
     </FormScreen>

@@ -1,5 +1,6 @@
 import { FormikProvider, type FormikContextType } from 'formik';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { PinnedActions } from '../../components/PinnedActions';
@@ -9,14 +10,16 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 interface FormScreenProps<Values> {
   title: string;
   form: FormikContextType<Values>;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A scrolling form with a pinned Save button. */
-export function FormScreen<Values>({ title, form, children }: FormScreenProps<Values>) {
+export function FormScreen<Values>({ title, form, scrollRef, children }: FormScreenProps<Values>) {
   return (
     <FormikProvider value={form}>
       <ScrollScreen
+        scrollRef={scrollRef}
         header={<ScreenHeader title={title} />}
         footer={
           <PinnedActions>

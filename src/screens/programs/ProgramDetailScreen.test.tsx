@@ -86,6 +86,16 @@ test('celebrates a finished program and suggests another', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a finished program can be started over', async () => {
+  await renderApp({ ...STEPS, records: buildProgramRecords('steps', ['first', 'second']) });
+
+  await pressButton('Done');
+  await pressButton('Start again');
+  await pressButton('Start over');
+
+  expect(await screen.findByText('0%')).toBeVisible();
+});
+
 test('opens on the current week, with later weeks coming soon', async () => {
   await renderApp({ ...PREGNANCY, stage: WEEK_20 });
 
