@@ -5,10 +5,12 @@ import { renderApp } from '../../test/renderApp';
 import { pressButton } from '../../test/userActions';
 
 jest.mock('../screens/player/PlayerScreen', () => {
-  const { Button } = require('react-native');
+  const { Text } = require('react-native');
   return {
     PlayerScreen: ({ navigation }: { navigation: { goBack(): void } }) => (
-      <Button title="Close player" onPress={navigation.goBack} />
+      <Text role="button" onPress={navigation.goBack}>
+        Close player
+      </Text>
     ),
   };
 });
