@@ -74,7 +74,7 @@ test('a long thread opens at the newest, loads upward and keeps its position', a
   await signIn(page, await createMember(), path);
   await expect(page.getByText('Note 35')).toBeInViewport();
 
-  await page.getByText('Note 35').hover();
+  await page.getByText('Note 31').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
     await expect(page.getByText('Note 1', { exact: true })).toBeInViewport({ timeout: 500 });
@@ -89,18 +89,20 @@ test('a long thread opens at the newest, loads upward and keeps its position', a
 });
 
 test('the third report hides a comment, in the offline copy too', async ({ page }) => {
-  const { path, comment } = await createKimsThread('Lace up');
+  const { sessionPath, comment } = await createKimsThread('Lace up');
   for (const member of await Promise.all([createMember(), createMember()])) {
     await callApi(`POST /comments/${comment.id}/report`, { member });
   }
-  await signIn(page, await createMember(), path);
+  await signIn(page, await createMember(), sessionPath);
+  await pressButton(page, '1 comment');
 
   await openCommentMenu(page, "Kim's");
   await confirmMenuItem(page, 'Report comment');
   await expect(page.getByText('comment hidden')).toBeVisible();
 
+  await pressButton(page, 'Back');
   await setOffline(page, true);
-  await page.reload();
+  await page.getByRole('button', { name: /comment/i }).click();
   await expect(page.getByText('comment hidden')).toBeVisible();
   await expect(page.getByText('Buy my tea')).toBeHidden();
 });

@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PinnedActions } from '../../components/PinnedActions';
+import { Skeleton } from '../../components/Skeleton';
 import { hasAccess } from '../../domain/access';
 import type { Comment } from '../../domain/models';
 import { useStoredDraftQuery } from '../../hooks/useCommentDraft';
 import { useEntitlementQuery } from '../../hooks/useEntitlement';
+import { radii, sizes } from '../../theme';
 import { Composer } from './Composer';
 
 interface ThreadProps {
@@ -48,7 +50,13 @@ export function ThreadFooter({ isClosed, ...threadProps }: ThreadProps & { isClo
 
 function RestoredComposer({ sessionId, comments }: ThreadProps) {
   const { data: storedDraft = null, isPending } = useStoredDraftQuery(sessionId);
-  if (isPending) return null;
+  if (isPending) {
+    return (
+      <PinnedActions>
+        <Skeleton height={sizes.input} radius={radii.pill} />
+      </PinnedActions>
+    );
+  }
   return <Composer sessionId={sessionId} comments={comments} storedDraft={storedDraft} />;
 }
 
