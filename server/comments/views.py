@@ -24,6 +24,7 @@ from comments.serializers import (
     UserBlockRequestSerializer,
     UserBlockSerializer,
 )
+from core.serializers import validate_request_body
 
 
 class ThreadView(APIView):
@@ -54,11 +55,8 @@ class ThreadView(APIView):
         require_entitlement(user)
         if not Session.objects.filter(pk=pk, status=PublicationStatus.PUBLISHED).exists():
             raise Http404
-        serializer = CommentRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        comment, is_created = services.post_comment(
-            author=user, session_id=pk, **serializer.validated_data
-        )
+        fields = validate_request_body(CommentRequestSerializer, request)
+        comment, is_created = services.post_comment(author=user, session_id=pk, **fields)
         return Response(
             CommentSerializer(get_comments_for_viewer(user).get(pk=comment.pk)).data,
             status=status.HTTP_201_CREATED if is_created else status.HTTP_200_OK,
@@ -108,11 +106,8 @@ class UserBlockListView(APIView):
         responses={200: UserBlockSerializer, 201: UserBlockSerializer},
     )
     def post(self, request: Request) -> Response:
-        serializer = UserBlockRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        block, is_created = services.block_user(
-            user=get_request_user(request), **serializer.validated_data
-        )
+        fields = validate_request_body(UserBlockRequestSerializer, request)
+        block, is_created = services.block_user(user=get_request_user(request), **fields)
         return Response(
             UserBlockSerializer(block).data,
             status=status.HTTP_201_CREATED if is_created else status.HTTP_200_OK,

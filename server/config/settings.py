@@ -6,6 +6,8 @@ from typing import Any
 
 import environ
 from django.core.exceptions import ImproperlyConfigured
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 
 from config.api_settings import *
 
@@ -87,13 +89,15 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
     "timeout": 10,
+    # Caps the pool's exponential backoff, which would outlast a long outage by minutes.
+    "reconnect_timeout": 3,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["accounts.hashers.BoundedArgon2PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
@@ -144,7 +148,14 @@ CHANNEL_LAYERS: dict[str, Any] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2}],
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": 2,
+                    # After a Redis restart, an idle connection fails on its first command.
+                    "retry": Retry(NoBackoff(), retries=1),
+                }
+            ],
             # Redis pub/sub ignores the database index, so the prefix separates installations.
             "prefix": f"fernwell.{DATABASES['default']['NAME']}.",
         },
@@ -153,7 +164,7 @@ CHANNEL_LAYERS: dict[str, Any] = {
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
-CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 5}
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 2, "socket_timeout": 5}
 CELERY_TASK_IGNORE_RESULT = True
 # Transcoding has its own worker, so that a password reset code never waits for a video.
 CELERY_TASK_ROUTES = {"catalogue.tasks.transcode_*": {"queue": "video"}}
@@ -170,17 +181,15 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "accounts.tasks.purge_expired_records",
         "schedule": timedelta(hours=1),
     },
-    # Catalogue
-    "transcode_next_upload": {
+    "transcode-next-upload": {
         "task": "catalogue.tasks.transcode_next_upload",
         "schedule": timedelta(seconds=30),
         "options": {"expires": 30},
     },
-    "delete_unused_videos": {
+    "delete-unused-videos": {
         "task": "catalogue.tasks.delete_unused_videos",
         "schedule": timedelta(hours=1),
     },
-    # Synced records, comments and photos
 }
 
 # Mail

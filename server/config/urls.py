@@ -8,7 +8,6 @@ urlpatterns = [
     path("", include("catalogue.urls")),
     path("", include("comments.urls")),
     path("", include("progress.urls")),
-    path("", include("training.urls")),
     path("", include("accounts.urls")),
     path("", include("billing.urls")),
     path("health", HealthView.as_view()),

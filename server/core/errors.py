@@ -1,15 +1,19 @@
 """The API's one error format: {code, message, fieldErrors?}."""
 
+import logging
 from collections.abc import Mapping
 from typing import Any
 
 from django.core.exceptions import PermissionDenied
+from django.db import OperationalError
 from django.http import Http404
 from rest_framework import exceptions, status
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
 from core.serializers import to_camel_case
+
+logger = logging.getLogger(__name__)
 
 NOT_FOUND_MESSAGE = "We couldn’t find that."
 
@@ -45,6 +49,13 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         error = exceptions.NotFound(NOT_FOUND_MESSAGE)
     elif isinstance(error, PermissionDenied):
         error = exceptions.PermissionDenied()
+    elif isinstance(error, OperationalError):
+        logger.error("PostgreSQL is unavailable.", exc_info=error)
+        error = ApiError(
+            code="database_unavailable",
+            message="Fernwell is unavailable just now. Please try again shortly.",
+            status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
+        )
     if not isinstance(error, exceptions.APIException):
         return None
 

@@ -49,7 +49,9 @@ def consume_rate_limit(limit_name: str, identifier: str) -> None:
 
 
 def reset_rate_limit(limit_name: str, identifier: str) -> None:
-    RateLimitCounter.objects.filter(key=build_counter_key(limit_name, identifier)).delete()
+    # Deleting the row would fail a simultaneous get_or_create() between its INSERT and its SELECT.
+    counters = RateLimitCounter.objects.filter(key=build_counter_key(limit_name, identifier))
+    counters.update(request_count=0)
 
 
 def build_counter_key(limit_name: str, identifier: str) -> str:

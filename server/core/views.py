@@ -1,13 +1,13 @@
-from django.db import DatabaseError, connection
+from django.db import connection
 from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import serializers
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.errors import NOT_FOUND_MESSAGE, ApiError
+from core.errors import NOT_FOUND_MESSAGE
 from core.serializers import CamelCaseSerializer
 
 
@@ -26,15 +26,8 @@ class HealthView(PublicAPIView):
     @extend_schema(operation_id="getHealth", responses=HealthSerializer)
     def get(self, request: Request) -> Response:
         """Answers 200 while PostgreSQL is reachable. The API serves requests without Redis."""
-        try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
-        except DatabaseError as error:
-            raise ApiError(
-                code="database_unavailable",
-                message="PostgreSQL is unreachable.",
-                status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
-            ) from error
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})
 
 

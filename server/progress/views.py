@@ -11,6 +11,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from core.files import send_private_file
+from core.serializers import validate_request_body
 from progress.models import Photo
 from progress.parsers import PhotoUploadParser
 from progress.serializers import (
@@ -37,11 +38,8 @@ class PhotoListView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Stores a photo. A repeated id gets 200, and the id of a deleted photo gets 410."""
-        serializer = PhotoUploadRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        photo, is_created = create_photo(
-            user=get_request_user(request), **serializer.validated_data
-        )
+        fields = validate_request_body(PhotoUploadRequestSerializer, request)
+        photo, is_created = create_photo(user=get_request_user(request), **fields)
         return Response(
             PhotoSerializer(photo).data,
             status=status.HTTP_201_CREATED if is_created else status.HTTP_200_OK,

@@ -1,7 +1,9 @@
 """The fields that every synced record shares. Each app extends them for its record types."""
 
+from collections.abc import Callable
 from typing import Any
 
+from django.utils.functional import cached_property
 from rest_framework import serializers
 
 from core.serializers import CamelCaseSerializer
@@ -14,12 +16,20 @@ class RecordSerializer(CamelCaseSerializer):
     updated_at = InstantField()
     deleted_at = NullField()
 
+    @cached_property
+    def output_fields(self) -> list[tuple[str, str, Callable[[Any], Any]]]:
+        """The JSON name, the model attribute and the conversion function of each field."""
+        return [
+            (name, field.source_attrs[0], field.to_representation)
+            for name, field in self.fields.items()
+        ]
+
     def to_representation(self, instance: Any) -> dict[str, Any]:
         """Reads each `source` as a plain attribute, which is much faster than DRF's lookup."""
         representation = {}
-        for name, field in self.fields.items():
-            value = getattr(instance, field.source_attrs[0])
-            representation[name] = None if value is None else field.to_representation(value)
+        for name, attribute_name, convert_value in self.output_fields:
+            value = getattr(instance, attribute_name)
+            representation[name] = None if value is None else convert_value(value)
         return representation
 
 

@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from core.serializers import validate_request_body
 from sync.serializers import SyncRequestSerializer, SyncResponseSerializer
 from sync.services import sync_records
 
@@ -14,7 +15,8 @@ class SyncView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Stores up to 500 changes and returns the next page of records after `cursor`."""
-        serializer = SyncRequestSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        result = sync_records(user=get_request_user(request), **serializer.validated_data)
-        return Response(SyncResponseSerializer(result).data)
+        fields = validate_request_body(SyncRequestSerializer, request)
+        result = sync_records(user=get_request_user(request), **fields)
+        # A serializer is a reference cycle. Given `result` as its instance, it would keep the
+        # page's rows in memory until the next full garbage collection.
+        return Response(SyncResponseSerializer().to_representation(result))

@@ -3,7 +3,12 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from core.rate_limits import RateLimitedError, consume_rate_limit, get_client_address
+from core.rate_limits import (
+    RateLimitedError,
+    consume_rate_limit,
+    get_client_address,
+    reset_rate_limit,
+)
 from core.tests.concurrency import run_concurrently
 
 
@@ -28,6 +33,19 @@ def exhaust_limit():
 @pytest.mark.django_db(transaction=True)
 def test_limit_of_5_holds_for_20_simultaneous_requests():
     assert run_concurrently(lambda _: is_allowed(), thread_count=20).count(True) == 5
+
+
+@pytest.mark.django_db(transaction=True)
+def test_reset_does_not_fail_simultaneous_requests(settings):
+    settings.RATE_LIMITS = {"example": (100, timedelta(minutes=1))}
+
+    def consume_and_reset(_):
+        for _ in range(5):
+            consume_rate_limit("example", "ana")
+            reset_rate_limit("example", "ana")
+        return "done"
+
+    assert run_concurrently(consume_and_reset, thread_count=20) == ["done"] * 20
 
 
 def test_each_identifier_has_its_own_count(db):

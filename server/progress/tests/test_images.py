@@ -8,7 +8,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms, ImageFile
 
-from progress.images import InvalidImageError, encode_photo
+from core.images import InvalidImageError, encode_photo
 from progress.parsers import MAX_PHOTO_BYTES
 from progress.tests.uploads import (
     build_image,
@@ -154,6 +154,13 @@ def test_50_megapixel_jpeg_is_decoded_at_a_quarter_of_its_size(monkeypatch):
 
     assert decoded_sizes == {(2500, 1250)}
     assert (photo.width, photo.height) == (2048, 1024)
+
+
+def test_api_process_decodes_no_upload(user_client, monkeypatch):
+    content = build_image(image_format="PNG")
+    monkeypatch.delattr(Image, "open")
+
+    assert upload_photo(user_client, content).status_code == 201
 
 
 def test_file_of_15_mb_is_accepted(user_client):
