@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useBottomClearance } from '../hooks/useBottomClearance';
@@ -9,8 +8,8 @@ import { spacing } from '../theme';
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './Skeleton';
 
-/** Fills a Screen until the first catalogue is stored: `skeleton`, or the failure with Retry. */
-export function CataloguePlaceholder({ skeleton = <SkeletonList /> }: { skeleton?: ReactNode }) {
+/** Fills a Screen until the first catalogue is stored: a skeleton, or the failure with Retry. */
+export function CataloguePlaceholder() {
   const { data, error, refresh, isRefreshing } = useCatalogueQuery();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomClearance();
@@ -28,7 +27,7 @@ export function CataloguePlaceholder({ skeleton = <SkeletonList /> }: { skeleton
           isRetrying={isRefreshing}
         />
       ) : (
-        skeleton
+        <SkeletonList />
       )}
     </ScrollView>
   );

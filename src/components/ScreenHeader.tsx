@@ -14,20 +14,11 @@ interface ScreenHeaderProps {
   /** Replaces the Back button; `null` removes it. */
   left?: ReactNode;
   right?: ReactNode;
-  /** Replaces `navigation.goBack`. */
-  onBack?: () => void;
   /** Holds `title` back until the image, which carries its own, has scrolled away. */
   isOverImage?: boolean;
 }
 
-export function ScreenHeader({
-  title,
-  center,
-  left,
-  right,
-  onBack,
-  isOverImage,
-}: ScreenHeaderProps) {
+export function ScreenHeader({ title, center, left, right, isOverImage }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const isHeaderOpaque = useContext(HeaderOpaqueContext);
   const isTitleVisible = title !== undefined && (!isOverImage || isHeaderOpaque);
@@ -36,7 +27,7 @@ export function ScreenHeader({
       icon="arrow-back"
       label="Back"
       variant={isOverImage ? 'overlay' : 'surface'}
-      onPress={onBack ?? navigation.goBack}
+      onPress={navigation.goBack}
     />
   );
   return (

@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface SessionCardProps extends Pick<
   TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress'
+  'accessibilityActions' | 'onAccessibilityAction'
 > {
   /** Undefined for a record whose session is not in the stored catalogue. */
   session: Pick<Session, 'title' | 'listThumbUrl'> | undefined;

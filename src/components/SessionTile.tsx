@@ -11,7 +11,7 @@ import { FavouriteButton } from './FavouriteButton';
 import { SessionThumbnail } from './SessionThumbnail';
 import { Touchable } from './Touchable';
 
-export const SESSION_TILE_WIDTH = 156;
+const TILE_WIDTH = 156;
 
 interface SessionTileProps {
   session: Session;
@@ -53,7 +53,7 @@ export function SessionTile({ session, onPress }: SessionTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: SESSION_TILE_WIDTH },
+  tile: { width: TILE_WIDTH },
   thumbnail: { height: 100, marginBottom: spacing.xs },
   heart: { position: 'absolute', top: 0, right: 0 },
   heartBackground: {

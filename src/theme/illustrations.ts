@@ -1,14 +1,11 @@
 /** Bundled artwork. All are square except `warrior`, which is 4:3. */
 export const illustrations = {
   balance: require('../../assets/illustrations/balance.webp'),
-  barre: require('../../assets/illustrations/barre.webp'),
   dancing: require('../../assets/illustrations/dancing.webp'),
   father: require('../../assets/illustrations/father.webp'),
   meditation: require('../../assets/illustrations/meditation.webp'),
   motherAndBaby: require('../../assets/illustrations/mother-and-baby.webp'),
-  pilates: require('../../assets/illustrations/pilates.webp'),
   pregnant: require('../../assets/illustrations/pregnant.webp'),
-  running: require('../../assets/illustrations/running.webp'),
   strength: require('../../assets/illustrations/strength.webp'),
   stretch: require('../../assets/illustrations/stretch.webp'),
   warrior: require('../../assets/illustrations/warrior.webp'),
