@@ -46,7 +46,7 @@ test('signing out saves an unfinished session as a log', async () => {
   const phone = createTestPhone();
   const account = await phone.signIn();
   const progress = createProgress(buildSession(), null, 'log', new Date());
-  await account.documents.put(RESUME_STATES, moveProgress(progress, 300, 300), progress.sessionId);
+  await account.documents.put(RESUME_STATES, moveProgress(progress, 300, 300), progress.session.id);
   launchApp(phone, 'profile');
 
   await signOut();
