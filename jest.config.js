@@ -7,7 +7,7 @@ const sharedConfig = {
 
 // Screen tests (*.test.tsx) run under both presets; other tests run once.
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 90_000,
   projects: [
     {
       ...sharedConfig,

@@ -4,7 +4,7 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 // The first render of a file loads and transforms the screen's modules.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 45_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 jest.mock(

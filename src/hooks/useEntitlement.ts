@@ -21,7 +21,10 @@ export function useEntitlementQuery(): CachedResource<Entitlement> {
 
 /** False for a visitor and a lapsed member. Makes no request, so list rows may call it. */
 export function useHasAccess(): boolean {
-  return hasAccess(useDocumentQuery(ENTITLEMENT).data);
+  const account = useAccount();
+  const { data: entitlement, isPending } = useDocumentQuery(ENTITLEMENT);
+  // A member sees no locks while her entitlement is being read; the server checks each playback.
+  return isPending ? account !== null : hasAccess(entitlement);
 }
 
 /** Mounted once: stores live changes, and asks the server again once access is due to end. */
