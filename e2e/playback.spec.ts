@@ -44,7 +44,7 @@ test('acceptance check 4: 20 minutes at MET 6 and 70 kg log 140 kcal in Stats', 
     .poll(() => getServerLogs(member))
     .toMatchObject([{ activeSec: 1200, calories: 140, isCompleted: true, feeling: 4 }]);
   await page.goto('/progress');
-  await expect(page.getByText('140', { exact: true }).first()).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Calories: 140', exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /Feel-good cardio/ })).toBeVisible();
 });
 

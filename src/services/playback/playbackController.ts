@@ -53,6 +53,7 @@ export function createPlaybackController(
 
   let state: PlaybackSnapshot = { ...createPlayerState(newProgress, Date.now()), source: null };
   let output: VideoOutput | null = null;
+  let restoration = Promise.resolve();
   let loadCount = 0;
   let isMuted = false;
   let isForeground = true;
@@ -88,11 +89,16 @@ export function createPlaybackController(
     });
   }
 
+  async function restoreProgress() {
+    const stored = await account.documents.get(RESUME_STATES, sessionId);
+    if (stored) updateState({ progress: resumeProgress(stored) });
+  }
+
   async function loadVideo(status: 'loading' | 'reconnecting') {
     const loadIndex = ++loadCount;
     updateState({ status, source: null });
     try {
-      const url = await loadVideoUrl();
+      const [url] = await Promise.all([loadVideoUrl(), restoration]);
       if (loadIndex === loadCount) updateState({ source: { url, loadIndex } });
     } catch (error) {
       if (loadIndex === loadCount) updateState({ status: getProblem(error) });
@@ -124,7 +130,7 @@ export function createPlaybackController(
     if (status.state === 'failed' || timeMs - readyTimeMs > STALL_TIMEOUT_MS) {
       recoverFromFailure();
     } else if (status.state === 'stopped') {
-      stopTelevision('stopped');
+      applyStop();
     } else if ('positionSec' in status) {
       applyPosition(status, timeMs);
     } else {
@@ -146,12 +152,11 @@ export function createPlaybackController(
     if (!isForeground && !isExternal && !isPaused) setPaused(true);
   }
 
-  function stopTelevision(nextStatus: 'stopped' | 'loading') {
-    const nextState = applyTelevisionStop(state, Date.now());
+  function applyStop() {
     isExternal = false;
-    if (nextState.status === 'ended') updateState({ ...nextState, source: null });
-    else if (nextStatus === 'loading') updateState(nextState);
-    else updateState({ ...nextState, status: 'stopped', source: null });
+    const nextState = applyTelevisionStop(state, Date.now());
+    const status = nextState.status === 'ended' ? 'ended' : 'stopped';
+    updateState({ ...nextState, status, source: null });
   }
 
   function pause() {
@@ -170,10 +175,9 @@ export function createPlaybackController(
     retry,
 
     /** Resumes the session's stored run, if there is one, and loads the video. */
-    async start() {
-      const stored = await account.documents.get(RESUME_STATES, sessionId).catch(onSaveError);
-      if (stored) updateState(createPlayerState(resumeProgress(stored), Date.now()));
-      await loadVideo('loading');
+    start() {
+      restoration = restoreProgress().catch(onSaveError);
+      return loadVideo('loading');
     },
 
     /** Plays `state.source` through an output, from the current position. */
@@ -231,7 +235,11 @@ export function createPlaybackController(
     },
 
     /** The phone takes over paused, so that it makes no sound unasked. */
-    leaveTelevision: () => stopTelevision('loading'),
+    leaveTelevision() {
+      isExternal = false;
+      const nextState = applyTelevisionStop(state, Date.now());
+      updateState(nextState.status === 'ended' ? { ...nextState, source: null } : nextState);
+    },
 
     finish() {
       pause();
