@@ -96,8 +96,10 @@ test('an image whose token has expired loads after a refresh', async ({ page }) 
     (route) => route.continue({ headers: { authorization: 'Bearer expired' } }),
     { times: 1 },
   );
+  await signIn(page, member);
+  await page.getByRole('tab', { name: 'Progress' }).click();
   const refresh = page.waitForResponse(`${API_URL}/auth/refresh`);
-  await signIn(page, member, PHOTOS_PATH);
+  await page.getByRole('tab', { name: 'Photos' }).click();
   expect((await refresh).status()).toBe(200);
   await expectImageSize(getButton(page, /^Front photo/), [480, 270]);
 });
