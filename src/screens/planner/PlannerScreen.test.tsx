@@ -12,6 +12,10 @@ import { launchApp, renderApp } from '../../../test/renderApp';
 import { createTestPhone, type TestPhoneOptions } from '../../../test/testPhone';
 import { fillField, pressButton } from '../../../test/userActions';
 import type { PlannedSession } from '../../domain/models';
+// Routes load lazily; importing them here keeps their compilation out of the first test's timeout.
+import '../home/HomeScreen';
+import './ChooseSessionScreen';
+import './PlannerScreen';
 
 // Jest would load the library's compiled build, whose gesture callbacks are not all worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
