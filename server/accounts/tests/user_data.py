@@ -71,7 +71,9 @@ def create_user_data(user):
         record_id=uuid.uuid4(), session=session, at=now, reminder_min=15, status="planned", **synced
     )
     Measurement.objects.create(record_id=uuid.uuid4(), date=now.date(), waist_cm=72, **synced)
-    Tombstone.objects.create(record_type="favourites", record_id="gone", deleted_at=now, **synced)
+    Tombstone.objects.create(
+        record_type="sessionNotes", record_id=SessionFactory().id, deleted_at=now, **synced
+    )
     create_photo(user)
     DeletedPhoto.objects.create(user=user, record_id=uuid.uuid4())
 
@@ -82,7 +84,9 @@ def create_user_data(user):
     UserBlock.objects.create(user=user, blocked_user=neighbour)
     UserBlock.objects.create(user=neighbour, blocked_user=user)
 
-    record_billing_event(user=user, event_id=f"{user.id}", event_type="expired", occurred_at=now)
+    record_billing_event(
+        user=user, event_id=str(uuid.uuid4()), event_type="expired", occurred_at=now
+    )
     start_device_session(user=user)
     create_reset_code(user=user)
     LogEntry.objects.log_actions(user.id, [session], CHANGE)

@@ -1,43 +1,41 @@
-"""Sends valid and invalid requests generated from openapi.yaml to every operation."""
-
-from pathlib import Path
+"""Checks every operation against openapi.yaml, with a valid request and with generated ones."""
 
 import pytest
-import schemathesis
-from django.core.signals import request_finished, request_started
-from django.db import close_old_connections
 from hypothesis import HealthCheck, Phase, settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
-from accounts.tests.factories import UserFactory
-from accounts.tokens import start_device_session
-from config.wsgi import application
+from config.tests.valid_requests import (
+    OPERATIONS,
+    build_valid_case,
+    get_headers,
+    get_path_parameters,
+    schema,
+)
 
-schema = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.yaml")
-schema.app = application
-schema.config.phases.coverage.enabled = False
-
-
-@pytest.fixture
-def keep_connection_open():
-    """Does what Django's test client does, so that the test's transaction outlives a request."""
-    for signal in [request_started, request_finished]:
-        signal.disconnect(close_old_connections)
-    yield
-    for signal in [request_started, request_finished]:
-        signal.connect(close_old_connections)
+CHECKS = [not_a_server_error, response_schema_conformance]
 
 
 @pytest.fixture
-def headers(db, keep_connection_open):
-    tokens = start_device_session(user=UserFactory(is_entitled=True, is_coach=True))
-    return {"Authorization": f"Bearer {tokens.access_token}", "Accept-Encoding": "identity"}
+def account(create_account):
+    return create_account(row_count=1)
+
+
+@pytest.mark.parametrize("operation", OPERATIONS.values(), ids=OPERATIONS)
+def test_valid_request_gets_a_documented_success(account, operation):
+    case = build_valid_case(operation, account)
+
+    response = case.call_and_validate(headers=get_headers(operation, account), checks=CHECKS)
+
+    assert str(response.status_code) in operation.definition.raw["responses"]
 
 
 @schema.parametrize()
-@settings(max_examples=5, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
-def test_reply_is_no_server_error_and_matches_the_schema(case, headers):
-    response = case.call(headers=headers)
+@settings(max_examples=10, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
+def test_generated_request_causes_no_server_error_and_matches_the_schema(case, account):
+    # A generated id names no row, so the request would end at a 404.
+    case.path_parameters = get_path_parameters(case.operation, account)
 
-    case.validate_response(response, checks=[not_a_server_error, response_schema_conformance])
+    response = case.call_and_validate(headers=get_headers(case.operation, account), checks=CHECKS)
+
+    assert response.status_code != 401 or case.path.startswith("/auth/")
