@@ -11,9 +11,9 @@ class BoundedArgon2PasswordHasher(Argon2PasswordHasher):
     Django's parameters allocate 100 MiB in every thread that serves a sign-in.
     """
 
-    # In KiB: twice OWASP's minimum for time_cost 2. Above 32 MiB, glibc frees it after each hash.
-    memory_cost = 38 * 1024
-    time_cost = 2
+    # In KiB. OWASP's minimum is 19 MiB with time_cost 2. From 32 MiB, glibc frees it after use.
+    memory_cost = 32 * 1024
+    time_cost = 3
     parallelism = 1
 
     def encode(self, password: str, salt: str) -> str:

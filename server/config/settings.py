@@ -140,6 +140,8 @@ STORAGES = {
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
 USE_X_ACCEL_REDIRECT = env.bool("USE_X_ACCEL_REDIRECT", default=True)
+# A larger upload goes to a temporary file as it arrives.
+FILE_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
 # Live updates and background jobs
 

@@ -1,19 +1,16 @@
 """Form fields that read values as people type them, in the console's forms and in spreadsheets."""
 
 import re
+from io import BytesIO
 from typing import Any
 
 from django import forms
 from django.core.exceptions import ValidationError
-from django.core.files.uploadedfile import UploadedFile
-from PIL import Image
 
 from catalogue.models import MAX_MET, MIN_MET
 from catalogue.upload_files import format_duration
-
-MAX_PICTURE_MEGABYTES = 15
-MAX_PICTURE_MEGAPIXELS = 50
-PICTURE_FORMATS = ["JPEG", "PNG", "WEBP"]
+from core.image_process import encode_photo_in_child_process
+from core.images import MAX_PHOTO_BYTES, TOO_LARGE_MESSAGE, InvalidImageError
 
 
 class MetField(forms.FloatField):
@@ -57,24 +54,17 @@ class TimestampField(forms.Field):
 class PictureField(forms.FileField):
     widget = forms.FileInput(attrs={"accept": "image/jpeg,image/png,image/webp"})
 
-    def validate(self, value: "UploadedFile[bytes] | None") -> None:
-        super().validate(value)
-        if value is None:
-            return
-        if (value.size or 0) > MAX_PICTURE_MEGABYTES * 1024**2:
-            raise ValidationError(f"This picture is larger than {MAX_PICTURE_MEGABYTES} MB.")
-        too_many_pixels = ValidationError(
-            f"This picture has more than {MAX_PICTURE_MEGAPIXELS} megapixels."
-        )
+    def clean(self, data: Any, initial: Any = None) -> BytesIO | None:
+        """Returns the picture as a JPEG that is small enough to decode in an API worker."""
+        upload = super().clean(data, initial)
+        if not upload:
+            return None
+        if upload.size > MAX_PHOTO_BYTES:
+            raise ValidationError(TOO_LARGE_MESSAGE)
         try:
-            with Image.open(value, formats=PICTURE_FORMATS) as image:
-                if image.width * image.height > MAX_PICTURE_MEGAPIXELS * 1_000_000:
-                    raise too_many_pixels
-                image.load()
-        except Image.DecompressionBombError as error:
-            raise too_many_pixels from error
-        except (OSError, SyntaxError, ValueError) as error:
-            raise ValidationError("Choose a JPEG, PNG or WebP picture.") from error
+            return BytesIO(encode_photo_in_child_process(upload).full_jpeg)
+        except InvalidImageError as error:
+            raise ValidationError(str(error)) from error
 
 
 class YesNoField(forms.NullBooleanField):

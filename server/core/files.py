@@ -1,6 +1,8 @@
 """Stored files. `default_storage` is public, under /media/; the private storage has no URL."""
 
+import os
 from pathlib import Path
+from typing import IO, Any
 from urllib.parse import quote
 
 from django.conf import settings
@@ -18,8 +20,24 @@ class PrivateFileStorage(FileSystemStorage):
     def base_location(self) -> Path:
         return settings.STORAGE_ROOT / "private"
 
+    def save(self, name: str | None, content: IO[Any], max_length: int | None = None) -> str:
+        """Flushes the file and its directory entry, so that it survives a power failure."""
+        stored_name = super().save(name, content, max_length)
+        path = Path(self.path(stored_name))
+        flush_to_disk(path)
+        flush_to_disk(path.parent)
+        return stored_name
+
     def url(self, name: str | None) -> str:
         raise ValueError(f"The private file {name!r} has no URL; use send_private_file.")
+
+
+def flush_to_disk(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def get_private_storage() -> Storage:

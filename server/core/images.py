@@ -8,6 +8,8 @@ from typing import IO
 from PIL import Image, ImageOps
 
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PHOTO_MB = 15
+MAX_PHOTO_BYTES = MAX_PHOTO_MB * 1024 * 1024
 MAX_MEGAPIXELS = 50
 FULL_SIZE_PX = 2048
 # Slightly below FULL_SIZE_PX, so that the 4000 to 4080 px of most cameras decode at half scale.
@@ -28,6 +30,7 @@ DECODING_ERRORS = (
 )
 
 UNSUPPORTED_MESSAGE = "We can’t read this picture. Choose a JPEG, PNG or WebP image."
+TOO_LARGE_MESSAGE = f"Choose a picture of {MAX_PHOTO_MB} MB or less."
 TOO_MANY_PIXELS_MESSAGE = f"Choose a picture of {MAX_MEGAPIXELS} megapixels or less."
 
 

@@ -5,9 +5,8 @@ from rest_framework import status
 from rest_framework.parsers import DataAndFiles, MultiPartParser
 
 from core.errors import ApiError
+from core.images import MAX_PHOTO_BYTES, TOO_LARGE_MESSAGE
 
-MAX_PHOTO_MB = 15
-MAX_PHOTO_BYTES = MAX_PHOTO_MB * 1024 * 1024
 MAX_FORM_OVERHEAD_BYTES = 16 * 1024
 
 
@@ -33,6 +32,6 @@ def check_photo_size(byte_count: int) -> None:
     if byte_count > MAX_PHOTO_BYTES:
         raise ApiError(
             code="photo_too_large",
-            message=f"Choose a picture of {MAX_PHOTO_MB} MB or less.",
+            message=TOO_LARGE_MESSAGE,
             status_code=status.HTTP_413_REQUEST_ENTITY_TOO_LARGE,
         )

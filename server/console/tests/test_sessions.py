@@ -125,7 +125,7 @@ def test_publishing_needs_explicit_safety_answers(coach_client):
         ({"equipment": []}, "Members can see this session, so this is needed."),
         ({"is_low_impact": "False", "is_recovery": "True"}, "Only a low-impact session is safe"),
         ({"met": "35"}, "Enter a number from 1 to 15"),
-        ({"picture": SimpleUploadedFile("a.jpg", b"text")}, "Choose a JPEG, PNG or WebP picture."),
+        ({"picture": SimpleUploadedFile("a.jpg", b"text")}, "Choose a JPEG, PNG or WebP image."),
         ({"chapters": ["90"]}, "Write it like 2:30."),
         ({"chapters": ["10:00"]}, "The video ends at 10:00."),
         ({"chapters": ["1:00", "01:00"]}, "Two chapters start at the same time."),

@@ -8,8 +8,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms, ImageFile
 
-from core.images import InvalidImageError, encode_photo
-from progress.parsers import MAX_PHOTO_BYTES
+from core.images import MAX_PHOTO_BYTES, InvalidImageError, encode_photo
 from progress.tests.uploads import (
     build_image,
     download_bytes,
