@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const { withInlineRequires } = require('../plugins/withInlineRequires');
+
+const config = withInlineRequires(getDefaultConfig(__dirname));
 
 config.watchFolders.push(path.resolve(__dirname, '..'));
 // expo-sqlite loads SQLite as WebAssembly in the browser preview.

@@ -27,6 +27,9 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps) {
+  // app.json allows every orientation for the Player, so Android would rotate every screen.
+  useEffect(() => void services.screenOrientation.setLock('portrait'), [services]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
