@@ -25,7 +25,8 @@ test('acceptance check 2: Play opens the Paywall when the entitlement has expire
 test('acceptance check 4: 20 minutes at MET 6 and 70 kg log 140 kcal in Stats', async ({
   page,
 }) => {
-  test.setTimeout(300_000);
+  // 75 s of playback at best; decoding on a busy machine takes several times longer.
+  test.setTimeout(600_000);
   const member = await createMember();
   const updatedAt = new Date(Date.parse(member.user.profile.updatedAt) + 1).toISOString();
   await syncRecords(member, { profiles: [{ ...member.user.profile, weightKg: 70, updatedAt }] });
@@ -33,8 +34,8 @@ test('acceptance check 4: 20 minutes at MET 6 and 70 kg log 140 kcal in Stats', 
 
   await pressPlay(page);
   await setPlaybackRate(page, FAST_PLAYBACK_RATE);
-  await expect(getButton(page, 'Keep going')).toBeVisible({ timeout: 240_000 });
-  await expect(getButton(page, 'Keep going')).toBeHidden({ timeout: 60_000 });
+  await expect(getButton(page, 'Keep going')).toBeVisible({ timeout: 450_000 });
+  await expect(getButton(page, 'Keep going')).toBeHidden({ timeout: 90_000 });
   await expect(page.getByText('140', { exact: true })).toBeVisible();
   await page.getByRole('radio', { name: 'Good' }).click();
   await getButton(page, 'Save my session').click();

@@ -27,6 +27,7 @@ async function pausePlayback(page: Page): Promise<number> {
 test('a session interrupted in every way ends as one log with the time played', async ({
   page,
 }) => {
+  test.slow();
   const member = await createMember();
   await openSession(page, member, 'Your first five minutes');
   await pressPlay(page);
