@@ -70,6 +70,7 @@ describe('Session Complete', () => {
     await finishAfter(300);
     fireEvent.changeText(await screen.findByLabelText('Note'), 'Felt strong');
     await pressButton('Keep going');
+    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
 
     await pressButton('Close player');
 
