@@ -15,7 +15,8 @@ interface SessionListProps {
   listRef?: Ref<FlatList<Session>>;
 }
 
-const getSessionKey = (session: Session) => session.id;
+// Rows hold no state, so a new search result updates the mounted rows instead of replacing them.
+const getRowKey = (_session: Session, index: number) => String(index);
 
 /** A virtualized, refreshable list that fills a Screen. */
 export const SessionList = memo(function SessionList({
@@ -32,12 +33,12 @@ export const SessionList = memo(function SessionList({
       ref={listRef}
       data={sessions}
       renderItem={renderRow}
-      keyExtractor={getSessionKey}
+      keyExtractor={getRowKey}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={<PullToRefresh onRefresh={refreshAll} />}
-      initialNumToRender={8}
-      windowSize={5}
+      initialNumToRender={7}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}

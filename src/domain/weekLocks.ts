@@ -53,8 +53,10 @@ export function getSessionLocks(
       earliestWeeks.set(sessionId, Math.min(week, earliestWeeks.get(sessionId) ?? week));
     }
   }
+  const lockedWeeks = [...new Set(earliestWeeks.values())].filter((week) => week > currentWeek);
+  const openingDates = new Map(lockedWeeks.map((week) => [week, getWeekOpeningDate(stage, week)]));
   for (const [sessionId, week] of earliestWeeks) {
-    const openingDate = week > currentWeek ? getWeekOpeningDate(stage, week) : null;
+    const openingDate = openingDates.get(week);
     if (openingDate) locks.set(sessionId, openingDate);
   }
   return locks;

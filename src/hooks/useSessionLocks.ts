@@ -2,7 +2,7 @@ import { toCalendarDate } from '../domain/calendarDates';
 import type { CatalogueIndex } from '../domain/catalogue';
 import type { Stage } from '../domain/models';
 import { getSessionLocks, type SessionLocks } from '../domain/weekLocks';
-import { useCatalogueQuery } from './useCatalogue';
+import { useStoredCatalogue } from './useCatalogue';
 import { useNow } from './useNow';
 import { useStageQuery } from './useProfile';
 
@@ -22,7 +22,7 @@ function getCachedLocks(catalogue: CatalogueIndex, stage: Stage, now: Date): Ses
 
 /** The opening date of each session that is week-locked for this user, by session id. */
 export function useSessionLocks(): SessionLocks {
-  const catalogue = useCatalogueQuery().data;
+  const catalogue = useStoredCatalogue();
   const stage = useStageQuery().data;
   const now = useNow();
   return catalogue && stage ? getCachedLocks(catalogue, stage, now) : NO_LOCKS;

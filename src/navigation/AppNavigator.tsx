@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type InitialState } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
+import { Deferred } from '../components/Deferred';
 import { useAuthState } from '../context/AuthContext';
 import { useConnectivityReporting } from '../hooks/useConnectivity';
 import { useDocumentInvalidation } from '../hooks/useDocuments';
@@ -13,6 +14,7 @@ import { linking } from './linking';
 import { routes, type ScreenParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
+import { useIsLaunchDataRead } from './useIsLaunchDataRead';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -40,6 +42,9 @@ export function AppNavigator() {
   useConnectivityReporting();
   useDocumentInvalidation();
   useRecordInvalidation();
+  // The splash screen stays for these few reads, so Home renders once, with its cards in place.
+  const isLaunchDataRead = useIsLaunchDataRead();
+  if (cause === 'launch' && !isLaunchDataRead) return null;
 
   const deniedAccess = account ? 'visitor' : 'member';
   return (
@@ -64,7 +69,7 @@ export function AppNavigator() {
           />
         ))}
       </Stack.Navigator>
-      {account && <AccountEffects />}
+      <Deferred>{account && <AccountEffects />}</Deferred>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { ContinueCard } from '../../components/ContinueCard';
+import { Deferred } from '../../components/Deferred';
 import { FadeIn } from '../../components/FadeIn';
 import { NextPlanCard } from '../../components/NextPlanCard';
 import { ProgramCard } from '../../components/ProgramCard';
@@ -54,18 +55,20 @@ export function HomeSections({ data }: { data: ProgramsData }) {
         </FadeIn>
       )}
       <NextPlanCard />
-      <FadeIn index={1}>
-        <TimeSuggestions context={context} logs={logs} />
-      </FadeIn>
-      {stage && <StageLink stage={stage} now={now} />}
-      <ProgramCarousel title="Your programs" summaries={otherActive} />
-      <ProgramCarousel
-        title="Programs for you"
-        summaries={recommended
-          .filter((summary) => summary !== offeredProgram)
-          .slice(0, RECOMMENDED_PROGRAM_COUNT)}
-      />
-      <ProgramCelebration data={data} />
+      <Deferred>
+        <FadeIn index={1}>
+          <TimeSuggestions context={context} logs={logs} />
+        </FadeIn>
+        {stage && <StageLink stage={stage} now={now} />}
+        <ProgramCarousel title="Your programs" summaries={otherActive} />
+        <ProgramCarousel
+          title="Programs for you"
+          summaries={recommended
+            .filter((summary) => summary !== offeredProgram)
+            .slice(0, RECOMMENDED_PROGRAM_COUNT)}
+        />
+        <ProgramCelebration data={data} />
+      </Deferred>
     </>
   );
 }
