@@ -9,6 +9,7 @@ import {
 import type { DatedStageName } from '../domain/weekLocks';
 import { useNow } from '../hooks/useNow';
 import { useProfileQuery, useStageQuery } from '../hooks/useProfile';
+import { useSheetMount } from '../hooks/useSheetMount';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { StageFields } from './StageFields';
@@ -25,9 +26,11 @@ interface StageDateSheetProps {
 
 /** Asks for the date of a stage that the user is moving to. */
 export function StageDateSheet(props: StageDateSheetProps) {
+  const { isMounted, unmount } = useSheetMount(props.isVisible);
   const stage = useStageQuery().data;
   const profile = useProfileQuery().data;
-  return stage && profile ? <StageDateForm {...props} stage={stage} profile={profile} /> : null;
+  if (!isMounted || !stage || !profile) return null;
+  return <StageDateForm {...props} stage={stage} profile={profile} onDismissed={unmount} />;
 }
 
 function StageDateForm({
@@ -37,7 +40,7 @@ function StageDateForm({
   submitLabel,
   onSubmit,
   ...sheetProps
-}: StageDateSheetProps & { stage: Stage; profile: Profile }) {
+}: StageDateSheetProps & { stage: Stage; profile: Profile; onDismissed: () => void }) {
   const now = useNow();
   return (
     <Formik<StageFormValues>

@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 
+import { requireAccount, useAccount } from '../context/AuthContext';
 import type { Favourite } from '../domain/models';
-import { useRecordsQuery, useRemoveRecordsMutation, useSaveRecordsMutation } from './useRecords';
+import { useRecordsQuery } from './useRecords';
 
 export interface FavouriteState {
   isFavourite: boolean;
@@ -10,18 +11,20 @@ export interface FavouriteState {
 }
 
 export function useFavourite(sessionId: string): FavouriteState {
+  const account = useAccount();
   const selectIsFavourite = useCallback(
     (favourites: Favourite[]) => favourites.some(({ id }) => id === sessionId),
     [sessionId],
   );
   const { data: isFavourite = false } = useRecordsQuery('favourites', selectIsFavourite);
-  const { mutateAsync: saveFavourites } = useSaveRecordsMutation('favourites');
-  const { mutateAsync: removeFavourites } = useRemoveRecordsMutation('favourites');
   return {
     isFavourite,
-    setIsFavourite: (shouldBeFavourite) =>
-      shouldBeFavourite
-        ? saveFavourites([{ id: sessionId, createdAt: new Date().toISOString() }])
-        : removeFavourites([sessionId]),
+    // Every list row calls this hook, so it writes to the store without a mutation observer.
+    async setIsFavourite(shouldBeFavourite) {
+      const { records } = requireAccount(account);
+      const favourite = { id: sessionId, createdAt: new Date().toISOString() };
+      if (shouldBeFavourite) await records.save('favourites', [favourite]);
+      else await records.remove('favourites', [sessionId]);
+    },
   };
 }

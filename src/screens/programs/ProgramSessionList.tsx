@@ -102,7 +102,8 @@ export function ProgramSessionList({
         </ProgramOverview>
       }
       stickySectionHeadersEnabled={false}
-      windowSize={7}
+      initialNumToRender={6}
+      windowSize={5}
       showsVerticalScrollIndicator={false}
       refreshControl={<PullToRefresh onRefresh={refreshAll} />}
       contentContainerStyle={styles.list}

@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { Session } from '../../domain/models';
 import { sortSuitableFirst } from '../../domain/safety';
 import {
   buildSearchIndex,
+  hasActiveFilters,
   searchSessions,
   sortRelevantFirst,
   type SearchFilters,
@@ -22,9 +23,12 @@ export function useSearchResults(
   const audience = useProfileQuery().data?.preferredAudience;
   const safetyPeriod = useSafetyPeriod();
   const locks = useSessionLocks();
-  const index = useMemo(() => buildSearchIndex(sessions), [sessions]);
+  // The screen opens on the full list, which needs no index, so the index is built afterwards.
+  const indexedSessions = useDeferredValue(sessions, []);
+  const index = useMemo(() => buildSearchIndex(indexedSessions), [indexedSessions]);
   return useMemo(() => {
-    const matches = searchSessions(index, query, filters);
+    const isNarrowed = query !== '' || hasActiveFilters(filters);
+    const matches = isNarrowed ? searchSessions(index, query, filters) : sessions;
     return sortSuitableFirst(sortRelevantFirst(matches, stageName, audience), safetyPeriod, locks);
-  }, [index, query, filters, stageName, audience, safetyPeriod, locks]);
+  }, [sessions, index, query, filters, stageName, audience, safetyPeriod, locks]);
 }
