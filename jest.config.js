@@ -1,7 +1,7 @@
 const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/cancelPendingTimeouts.ts', '<rootDir>/test/setup.ts'],
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
 };
 

@@ -6,6 +6,10 @@ setUpTests();
 // The first render of a file loads and transforms the screen's modules.
 configure({ asyncUtilTimeout: 45_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+// Screen tests run on real timers and real SQLite, so updates also arrive outside `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 jest.mock(
   'react-native-safe-area-context',
