@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { formatCount } from '../domain/text';
+import { ApiError } from '../services/api/apiError';
 import { useIsOnline } from './useConnectivity';
 import { useQueuedPhotoCount } from './usePhotoUploads';
 import { useSyncStatus } from './useSync';
@@ -36,7 +37,11 @@ export function useConnectionNotice(): ConnectionNotice | null {
   const waitingSuffix = queuedCount > 0 ? ` · ${waitingText}` : '';
 
   if (!isOnline) return { kind: 'offline', message: `You're offline${waitingSuffix}` };
-  if (failure) return { kind: 'unreachable', message: `Can't reach Fernwell${waitingSuffix}` };
+  if (failure) {
+    const isTransient = failure instanceof ApiError && failure.isTransient;
+    const cause = isTransient ? "Can't reach Fernwell" : "Can't sync right now";
+    return { kind: 'unreachable', message: cause + waitingSuffix };
+  }
   if (rejections.length > 0) {
     return {
       kind: 'rejected',

@@ -111,6 +111,30 @@ test.each([400, 413])('a photo refused with status %d blocks no other', async (s
   expect(await queue.readGallery()).toEqual({ a: 'rejected', b: 'uploaded' });
 });
 
+test('a photo that always gets a 500 blocks no other', async () => {
+  const queue = await setUpQueue();
+  await queue.addPhoto('a');
+  await queue.addPhoto('b');
+  queue.server.addRoute('POST /photos', (request) =>
+    (request.body as FormData).get('id') === 'a'
+      ? buildErrorReply(500, 'server_error')
+      : queue.handleUpload(request),
+  );
+  await expect(queue.sendQueue()).rejects.toMatchObject({ status: 500 });
+  await expect(queue.sendQueue()).rejects.toMatchObject({ status: 500 });
+  expect(await queue.readGallery()).toEqual({ a: 'queued', b: 'uploaded' });
+});
+
+test('a deletion that always gets a 500 blocks no upload', async () => {
+  const queue = await setUpQueue([buildPhoto({ id: 'a' })]);
+  await queue.deletePhoto('a');
+  await queue.addPhoto('b');
+  queue.server.addRoute('DELETE /photos/:id', () => buildErrorReply(500, 'server_error'));
+  await expect(queue.sendQueue()).rejects.toMatchObject({ status: 500 });
+  await expect(queue.sendQueue()).rejects.toMatchObject({ status: 500 });
+  expect(await queue.readGallery()).toEqual({ b: 'uploaded' });
+});
+
 test('a photo whose file is missing blocks no other', async () => {
   const queue = await setUpQueue();
   await queue.addPhoto('a');

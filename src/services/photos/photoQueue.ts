@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Photo } from '../../domain/models';
 import type { PhotoDetails, PhotoUpload } from '../../domain/photos';
 import type { Account } from '../account/account';
-import { ApiError, hasErrorCode } from '../api/apiError';
+import { hasErrorCode, isPayloadRefusal } from '../api/apiError';
 import { deletePhoto, fetchPhotos, postPhoto } from '../api/photosApi';
 import type { AppServices } from '../appServices';
 import type { Collection } from '../database/documentStore';
@@ -16,17 +16,21 @@ export const PHOTO_UPLOADS: Collection<PhotoUpload> = { name: 'photoUploads', sc
 /** Ids of deleted photos whose deletion the server has not confirmed yet. */
 export const PHOTO_DELETIONS: Collection<string> = { name: 'photoDeletions', scope: 'account' };
 
-/** Statuses that refuse the image itself, so that sending it again cannot succeed. */
-const REJECTION_STATUSES: (number | null)[] = [400, 413];
 const MISSING_FILE_MESSAGE = 'This photo is no longer on your phone.';
 
-const mutexes = new WeakMap<Account, Mutex>();
+interface QueueState {
+  /** Serialises an account's photo requests, so that a stale list never undoes a later change. */
+  mutex: Mutex;
+  /** The failed attempts since the account was opened, by photo id. */
+  failureCounts: Map<string, number>;
+}
 
-/** Serialises an account's photo requests, so that a stale list never undoes a later change. */
-function runExclusive(account: Account, task: () => Promise<void>): Promise<void> {
-  const mutex = mutexes.get(account) ?? new Mutex();
-  mutexes.set(account, mutex);
-  return mutex.runExclusive(task);
+const queueStates = new WeakMap<Account, QueueState>();
+
+function getQueueState(account: Account): QueueState {
+  const state = queueStates.get(account) ?? { mutex: new Mutex(), failureCounts: new Map() };
+  queueStates.set(account, state);
+  return state;
 }
 
 export async function queuePhotoUpload(
@@ -58,14 +62,14 @@ export async function countQueuedPhotos({ documents }: Account): Promise<number>
 
 /** Sends every queued deletion and upload. Rejects on a failure that a later call can overcome. */
 export function uploadQueuedPhotos(services: PhotoServices, account: Account): Promise<void> {
-  return runExclusive(account, async () => {
+  return getQueueState(account).mutex.runExclusive(async () => {
     let hasMore = true;
     while (hasMore) hasMore = await sendNextChange(services, account);
   });
 }
 
 export function refreshUploadedPhotos(account: Account): Promise<void> {
-  return runExclusive(account, async () =>
+  return getQueueState(account).mutex.runExclusive(async () =>
     account.documents.put(UPLOADED_PHOTOS, await fetchPhotos(account.client)),
   );
 }
@@ -76,15 +80,29 @@ export function erasePhotoFiles({ photoFiles }: PhotoServices, userId: string): 
 
 /** Reads the queue afresh, as the user can change it during a request. False when it is empty. */
 async function sendNextChange(services: PhotoServices, account: Account): Promise<boolean> {
-  const [deletedId] = await account.documents.list(PHOTO_DELETIONS);
-  if (deletedId) {
-    await sendDeletion(services, account, deletedId);
+  const { failureCounts } = getQueueState(account);
+  const getFailureCount = (photoId: string) => failureCounts.get(photoId) ?? 0;
+  const deletedIds = await account.documents.list(PHOTO_DELETIONS);
+  const uploads = (await account.documents.list(PHOTO_UPLOADS)).filter(
+    ({ rejection }) => rejection === null,
+  );
+  // The fewest failures go first, so that a photo that always fails blocks no other.
+  const [change] = [
+    ...deletedIds.map((id) => ({ id, send: () => sendDeletion(services, account, id) })),
+    ...uploads.map((upload) => ({
+      id: upload.id,
+      send: () => sendUpload(services, account, upload),
+    })),
+  ].sort((first, second) => getFailureCount(first.id) - getFailureCount(second.id));
+  if (!change) return false;
+
+  try {
+    await change.send();
     return true;
+  } catch (error) {
+    failureCounts.set(change.id, getFailureCount(change.id) + 1);
+    throw error;
   }
-  const uploads = await account.documents.list(PHOTO_UPLOADS);
-  const upload = uploads.find(({ rejection }) => rejection === null);
-  if (upload) await sendUpload(services, account, upload);
-  return upload !== undefined;
 }
 
 async function sendDeletion(services: PhotoServices, account: Account, photoId: string) {
@@ -103,9 +121,7 @@ async function sendUpload(services: PhotoServices, account: Account, upload: Pho
   try {
     await replaceUploadedPhoto(account, upload.id, await postPhoto(account.client, upload, image));
   } catch (error) {
-    if (error instanceof ApiError && REJECTION_STATUSES.includes(error.status)) {
-      return rejectUpload(error.message);
-    }
+    if (isPayloadRefusal(error)) return rejectUpload(error.message);
     if (!hasErrorCode(error, 'photo_deleted')) throw error;
   }
   await discardUpload(services, account, upload.id);

@@ -1,6 +1,7 @@
 import { createFakeRecords } from '../../../dev/fakeServer/fakeRecords';
 import { openSyncDevice } from '../../../test/syncDevice';
 import type { SyncRequest, SyncResponse } from '../../domain/models';
+import { ApiError } from '../api/apiError';
 
 const NOON_MS = Date.parse('2027-01-10T12:00:00Z');
 
@@ -39,6 +40,18 @@ test('a write stays queued when the request fails', async () => {
 
   await expect(sync.synchronize()).rejects.toThrow('timeout');
 
+  expect((await sync.getQueueSummary()).queuedCount).toBe(1);
+});
+
+test('server changes still arrive while the whole batch is refused', async () => {
+  const { sync, records, server, postSync, saveNote } = await setUpDevice();
+  server.storeChanges({ sessionNotes: [buildNote('8 kg', '2027-01-10T11:00:00Z')] });
+  await saveNote('6 kg', 'other-session');
+  postSync.mockRejectedValueOnce(new ApiError('Too large.', 413, 'too_large'));
+
+  await expect(sync.synchronize()).rejects.toMatchObject({ status: 413 });
+
+  expect(await records.get('sessionNotes', 'session')).toMatchObject({ text: '8 kg' });
   expect((await sync.getQueueSummary()).queuedCount).toBe(1);
 });
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { SyncChanges, SyncRequest, SyncResponse } from '../../domain/models';
 import type { RecordType, RecordVersion } from '../../domain/records';
+import { isPayloadRefusal } from '../api/apiError';
 import type { Database } from '../database/database';
 import { upsertVersions, type TypedVersion } from '../database/recordRows';
 import type { RecordChange } from '../database/recordStore';
@@ -23,6 +24,8 @@ export interface SyncEngine {
   synchronize(): Promise<void>;
   /** Stores server versions that arrived outside POST /sync, such as the profile at sign-in. */
   adoptChanges(changes: SyncChanges): Promise<void>;
+  /** False until the first reply to POST /sync has been stored. */
+  hasSynced(): Promise<boolean>;
   getCursor(): Promise<number>;
   getQueueSummary(): Promise<QueueSummary>;
 }
@@ -35,9 +38,9 @@ export function createSyncEngine(
   const mutex = new Mutex();
 
   /** Returns true when another exchange is needed. */
-  async function exchangeBatch(): Promise<boolean> {
+  async function exchangeBatch(maxSentCount: number): Promise<boolean> {
     const { cursor, syncEpoch } = await getSyncState(database);
-    const sent = await listQueuedVersions(database, BATCH_SIZE);
+    const sent = await listQueuedVersions(database, maxSentCount);
     const response = await postSync({
       cursor,
       syncEpoch: syncEpoch ?? undefined,
@@ -54,16 +57,27 @@ export function createSyncEngine(
     return response.hasMore || sent.length === BATCH_SIZE;
   }
 
+  async function exchangeAll(maxSentCount: number) {
+    let hasMore = true;
+    while (hasMore) hasMore = await exchangeBatch(maxSentCount);
+  }
+
   return {
     synchronize: () =>
       mutex.runExclusive(async () => {
-        let hasMore = true;
-        while (hasMore) hasMore = await exchangeBatch();
+        try {
+          await exchangeAll(BATCH_SIZE);
+        } catch (error) {
+          // A refused batch stays queued, but must not keep other phones' changes from arriving.
+          if (isPayloadRefusal(error)) await exchangeAll(0);
+          throw error;
+        }
       }),
     adoptChanges: (serverChanges) =>
       database.runTransaction((transaction) =>
         upsertVersions(transaction, flattenChanges(serverChanges), 'synced'),
       ),
+    hasSynced: async () => (await getSyncState(database)).syncEpoch !== null,
     getCursor: async () => (await getSyncState(database)).cursor,
     getQueueSummary: () => getQueueSummary(database),
   };
