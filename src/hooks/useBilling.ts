@@ -4,9 +4,9 @@ import { requireAccount, useAccount } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
 import type { Offer } from '../domain/models';
 import { fetchOffer } from '../services/api/billingApi';
-import { ENTITLEMENT } from '../services/billing/billing';
 import type { Collection } from '../services/database/documentStore';
 import { useCachedResource, type CachedResource } from './useCachedResource';
+import { useStoreEntitlementMutation } from './useEntitlement';
 
 const OFFER: Collection<Offer> = { name: 'offer', scope: 'device' };
 
@@ -25,11 +25,11 @@ export function useOfferQuery(): CachedResource<Offer> {
 /** Runs one `Billing` call and stores the entitlement that it resolves with. */
 export function useBillingMutation() {
   const account = useAccount();
+  const { mutateAsync: storeEntitlement } = useStoreEntitlementMutation();
   return useMutation({
     async mutationFn(action: BillingAction) {
-      const { billing, documents } = requireAccount(account);
-      const entitlement = await billing[action]();
-      await documents.put(ENTITLEMENT, entitlement);
+      const entitlement = await requireAccount(account).billing[action]();
+      await storeEntitlement(entitlement);
       return entitlement;
     },
   });

@@ -1,3 +1,4 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { requireAccount, useAccount, useRequiredAccount } from '../context/AuthContext';
@@ -27,17 +28,27 @@ export function useHasAccess(): boolean {
   return isPending ? account !== null : hasAccess(entitlement);
 }
 
+/** Stores an entitlement from `Billing`. A refresh in progress may be older, so it is cancelled. */
+export function useStoreEntitlementMutation() {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(entitlement: Entitlement) {
+      await queryClient.cancelQueries({ queryKey: ['refresh', ENTITLEMENT.name] });
+      await requireAccount(account).documents.put(ENTITLEMENT, entitlement);
+    },
+  });
+}
+
 /** Mounted once: stores live changes, and asks the server again once access is due to end. */
 export function useEntitlementUpdates(): void {
-  const { billing, documents } = useRequiredAccount();
+  const { billing } = useRequiredAccount();
+  const { mutate: storeEntitlement } = useStoreEntitlementMutation();
   const { data: entitlement, refresh } = useEntitlementQuery();
   const now = useNow();
   const accessEndsAt = hasAccess(entitlement) ? entitlement?.accessEndsAt : null;
 
-  useEffect(
-    () => billing.addEntitlementListener((changed) => void documents.put(ENTITLEMENT, changed)),
-    [billing, documents],
-  );
+  useEffect(() => billing.addEntitlementListener(storeEntitlement), [billing, storeEntitlement]);
 
   useEffect(() => {
     if (accessEndsAt && new Date(accessEndsAt) <= now) void refresh();
