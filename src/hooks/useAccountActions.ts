@@ -11,11 +11,15 @@ import { deleteAccount, fetchUser, type AccountDeletionRequest } from '../servic
 import { getErrorMessage } from '../services/api/apiError';
 import type { AppServices } from '../services/appServices';
 import { countQueuedPhotos, uploadQueuedPhotos } from '../services/photos/photoQueue';
-import { closeResumeState, RESUME_STATES } from '../services/playback/resumeStates';
+import { logResumeState, RESUME_STATES } from '../services/playback/resumeStates';
 
+/** Sends the photos also when the records fail, and rejects when either does. */
 async function sendQueuedWrites(services: AppServices, account: Account): Promise<void> {
-  await account.sync.synchronize();
-  await uploadQueuedPhotos(services, account);
+  try {
+    await account.sync.synchronize();
+  } finally {
+    await uploadQueuedPhotos(services, account);
+  }
 }
 
 async function countUnsentWrites(account: Account): Promise<number> {
@@ -52,7 +56,7 @@ export function useSignOutMutation() {
     async mutationFn() {
       if (!(await confirmSignOut())) return;
       for (const progress of await account.documents.list(RESUME_STATES)) {
-        await closeResumeState(account, progress);
+        await logResumeState(account, progress);
       }
       // A failure to send shows in the count below.
       await sendQueuedWrites(services, account).catch(() => undefined);

@@ -67,7 +67,9 @@ export function useCommentThreadQuery(sessionId: string): CommentThread {
   const pages = query.data?.pages;
   const newestPage = pages?.[0];
   useEffect(() => {
-    if (newestPage) void documents.put(COMMENT_PAGES, { ...newestPage, sessionId }, sessionId);
+    if (!newestPage) return;
+    // The offline copy is optional, and a forced sign-out closes the database before the unmount.
+    documents.put(COMMENT_PAGES, { ...newestPage, sessionId }, sessionId).catch(() => undefined);
   }, [documents, newestPage, sessionId]);
 
   const fallbackPage = pages ? undefined : storedPage;

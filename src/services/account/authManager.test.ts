@@ -125,6 +125,28 @@ test('an interrupted erasure ends at the next start', async () => {
   expect(services.sqlDriver.listDatabaseNames()).toEqual(['device.db']);
 });
 
+describe('while an erasure keeps failing', () => {
+  async function signOutWithoutErasure() {
+    const phone = await setUpPhone();
+    jest.spyOn(phone.services.sqlDriver, 'delete').mockRejectedValue(new Error('locked'));
+    await expect(phone.auth.signOut()).rejects.toThrow('locked');
+    return phone;
+  }
+
+  test('the refresh token is revoked', async () => {
+    const { countRequests } = await signOutWithoutErasure();
+
+    await waitFor(() => expect(countRequests('/auth/signout')).toBe(1));
+  });
+
+  test('the app opens and another account can sign in', async () => {
+    const { server, signIn } = await signOutWithoutErasure();
+    server.state.user = { ...server.state.user, id: 'other-user' };
+
+    expect((await signIn()).user.id).toBe('other-user');
+  });
+});
+
 test('a token that survived a reinstall is discarded', async () => {
   const { services } = await setUpPhone();
 

@@ -52,7 +52,8 @@ export async function loadAuthManager(
 
   function handleRevocation(account: Account, error: ApiError) {
     const cause = error.code === 'account_deleted' ? 'account_deleted' : 'session_expired';
-    void endSession(account, cause);
+    // The next start repeats an erasure that failed, and the next 401 a sign-out.
+    endSession(account, cause).catch(() => undefined);
   }
 
   const openUserAccount = (user: AccountUser, tokens: TokenPair) =>
@@ -96,7 +97,8 @@ export async function loadAuthManager(
       services.tokenStorage.load(),
       deviceDocuments.list(PENDING_ERASURES),
     ]);
-    await finishErasures(erasedUserIds);
+    // A failed erasure stays pending, and must not keep the app from opening.
+    await finishErasures(erasedUserIds).catch(() => undefined);
     if (user && tokens?.userId === user.id && !erasedUserIds.includes(user.id)) {
       setState({ account: await openUserAccount(user, tokens), cause: 'launch' });
     } else if (user || tokens) {
@@ -112,7 +114,7 @@ export async function loadAuthManager(
     subscribe: changes.subscribe,
     startSession: ({ user: { profile, stage, ...user }, entitlement, ...tokens }) =>
       mutex.runExclusive(async () => {
-        await finishErasures(await deviceDocuments.list(PENDING_ERASURES));
+        if (await deviceDocuments.get(PENDING_ERASURES, user.id)) await finishErasures([user.id]);
         const account = await openUserAccount(user, tokens);
         await account.sync.adoptChanges({ profiles: [profile], stages: [stage] });
         await account.documents.put(ENTITLEMENT, entitlement);
@@ -123,10 +125,14 @@ export async function loadAuthManager(
       }),
     async signOut() {
       const { account } = state;
-      await endSession(account, 'signed_out');
-      // Offline, the refresh token cannot be revoked, but no copy of it remains on the phone.
-      const refreshToken = account?.credentials.getTokens().refreshToken;
-      publicClient.post('/auth/signout', { refreshToken }).catch(() => undefined);
+      if (!account) return;
+      try {
+        await endSession(account, 'signed_out');
+      } finally {
+        // Offline, the refresh token cannot be revoked, but no copy of it remains on the phone.
+        const { refreshToken } = account.credentials.getTokens();
+        publicClient.post('/auth/signout', { refreshToken }).catch(() => undefined);
+      }
     },
     eraseDeletedAccount: () => endSession(state.account, 'account_deleted'),
   };

@@ -36,6 +36,33 @@ describe('closeAbandonedResumeStates', () => {
     expect(await account.documents.list(RESUME_STATES)).toEqual([]);
   });
 
+  it('leaves the calories of a logged run alone after a weight change', async () => {
+    const progress = { ...buildProgress(1100), isLogged: true };
+    const account = await signInWith(progress);
+    await saveLog(account, progress);
+    await account.records.update('profiles', 'user', { weightKg: 90 });
+
+    await closeAbandonedResumeStates(account, SEVEN_DAYS_LATER);
+
+    expect(await account.records.list('workoutLogs')).toMatchObject([{ calories: 51 }]);
+  });
+
+  it('does not restore a log that another phone deleted', async () => {
+    const phone = createTestPhone();
+    const account = await phone.signIn();
+    await saveLog(account, buildProgress(1100));
+    await account.sync.synchronize();
+    await account.documents.put(RESUME_STATES, { ...buildProgress(1150), isLogged: true }, 'legs');
+    const deletedAt = new Date(Date.now() + 1000).toISOString();
+    phone.server.records.storeChanges({
+      workoutLogs: [{ id: 'log', updatedAt: deletedAt, deletedAt }],
+    });
+
+    await closeAbandonedResumeStates(account, SEVEN_DAYS_LATER);
+
+    expect(await account.records.list('workoutLogs')).toEqual([]);
+  });
+
   it('keeps a run left for 6 days', async () => {
     const account = await signInWith(buildProgress(300));
 

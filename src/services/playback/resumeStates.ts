@@ -33,19 +33,29 @@ export async function removeResumeStates(
   }
 }
 
-/** Logs a stored run with the time it had, unless the user deleted its log, and removes it. */
+/** Logs a stored run with the time it had, unless its log already has that time or was deleted. */
+export async function logResumeState(account: Account, progress: PlaybackProgress): Promise<void> {
+  const storedLog = await account.records.get('workoutLogs', progress.logId);
+  const isLogDeleted = progress.isLogged && storedLog === null;
+  const isLogCurrent =
+    storedLog?.activeSec === Math.round(progress.activeSec) &&
+    storedLog.isCompleted === progress.isCompleted;
+  if (isLoggable(progress) && !isLogDeleted && !isLogCurrent) await saveLog(account, progress);
+}
+
 export async function closeResumeState(
   account: Account,
   progress: PlaybackProgress,
 ): Promise<void> {
-  const isLogDeleted =
-    progress.isLogged && (await account.records.get('workoutLogs', progress.logId)) === null;
-  if (isLoggable(progress) && !isLogDeleted) await saveLog(account, progress);
+  await logResumeState(account, progress);
   await account.documents.remove(RESUME_STATES, progress.session.id);
 }
 
 export async function closeAbandonedResumeStates(account: Account, now: Date): Promise<void> {
-  for (const progress of await account.documents.list(RESUME_STATES)) {
-    if (isAbandoned(progress, now)) await closeResumeState(account, progress);
-  }
+  const listAbandonedStates = async () =>
+    (await account.documents.list(RESUME_STATES)).filter((progress) => isAbandoned(progress, now));
+  if ((await listAbandonedStates()).length === 0) return;
+  // Another phone may have edited or deleted a run's log. Offline, the local version decides.
+  await account.sync.synchronize().catch(() => undefined);
+  for (const progress of await listAbandonedStates()) await closeResumeState(account, progress);
 }
