@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Tone } from '../theme';
@@ -30,6 +30,8 @@ interface DialogControls {
   /** Resolves with the chosen value, or with null when the dialog is cancelled. */
   choose: <Value extends string>(options: ChooseOptions<Value>) => Promise<Value | null>;
   confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** Removes every dialog. Their promises never settle, so no caller acts on an answer. */
+  discardAll: () => void;
 }
 
 export interface Dialog extends ChooseOptions<string> {
@@ -73,7 +75,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
       return value !== null;
     }
 
-    return { choose, confirm };
+    return { choose, confirm, discardAll: () => setQueue([]) };
   }, []);
 
   return (
@@ -87,6 +89,12 @@ export function useDialog(): DialogControls {
   const controls = useContext(DialogControlsContext);
   if (!controls) throw new Error('useDialog must be called inside DialogProvider.');
   return controls;
+}
+
+/** Discards the dialogs when the caller unmounts, so that none outlives a forced sign-out. */
+export function useDialogCleanup(): void {
+  const { discardAll } = useDialog();
+  useEffect(() => discardAll, [discardAll]);
 }
 
 export function useVisibleDialog(): Dialog | null {

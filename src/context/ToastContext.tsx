@@ -1,6 +1,8 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { getErrorMessage } from '../services/api/apiError';
+
 const MIN_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 6000;
 const READING_MS_PER_CHARACTER = 60;
@@ -14,6 +16,8 @@ export interface Toast {
 interface ToastControls {
   /** Replaces the visible toast, if any. */
   showToast: (toast: Toast) => void;
+  /** Shows an `ApiError`'s message, or a general one for any other `error`. */
+  showError: (error: unknown) => void;
   hideToast: () => void;
 }
 
@@ -29,7 +33,14 @@ function getDurationMs({ message, action }: Toast): number {
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
-  const controls = useMemo(() => ({ showToast: setToast, hideToast: () => setToast(null) }), []);
+  const controls = useMemo(
+    () => ({
+      showToast: setToast,
+      showError: (error: unknown) => setToast({ kind: 'error', message: getErrorMessage(error) }),
+      hideToast: () => setToast(null),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;

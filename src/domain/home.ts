@@ -1,17 +1,11 @@
-import {
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  getWeekStart,
-  toLocalDate,
-  type WeekStartDay,
-} from './calendarDates';
+import { getWeekStart, toLocalDate, type WeekStartDay } from './calendarDates';
 import { formatLongDate } from './dateFormats';
 import { getDisplayMinutes } from './durations';
 import type { WorkoutLog } from './models';
 import { DEFAULT_DISPLAY_NAME } from './profileValidation';
 import type { ProgramSummary } from './programSummary';
 import {
-  isProgramSuitable,
+  canSuggestActiveProgram,
   type RecommendationContext,
   recommendPrograms,
 } from './recommendations';
@@ -19,6 +13,7 @@ import { getSafetyPeriod } from './safety';
 import {
   getStageWeek,
   getTrimester,
+  isInFirstYear,
   POSTPARTUM_WEEK_COUNT,
   PREGNANCY_WEEK_COUNT,
   type StageDates,
@@ -71,8 +66,7 @@ export function describeStageWeek(
       progress: week / PREGNANCY_WEEK_COUNT,
     };
   }
-  const firstYearDays = POSTPARTUM_WEEK_COUNT * DAYS_PER_WEEK;
-  if (!stage.birthDate || countDaysBetween(stage.birthDate, now) >= firstYearDays) return null;
+  if (!stage.birthDate || !isInFirstYear(stage.birthDate, now)) return null;
   return {
     title: `Week ${week} postpartum`,
     detail: `Gave birth on ${formatLongDate(stage.birthDate)}`,
@@ -94,16 +88,15 @@ export function selectHomePrograms(
   context: RecommendationContext,
 ): HomePrograms {
   const period = getSafetyPeriod(context.stage, context.now);
-  const canPromote = ({ program }: ProgramSummary) =>
-    period === null || isProgramSuitable(program, context);
+  const canSuggest = ({ program }: ProgramSummary) => canSuggestActiveProgram(program, context);
   const active = [...summaries.values()]
     .filter(({ state }) => state === 'active')
     .sort(compareActivePrograms);
-  const current = active.find((summary) => summary.nextStep && canPromote(summary));
+  const current = active.find((summary) => summary.nextStep && canSuggest(summary));
   return {
     current,
     otherActive: active.filter(
-      (summary) => summary !== current && (period !== 'gentle' || canPromote(summary)),
+      (summary) => summary !== current && (period !== 'gentle' || canSuggest(summary)),
     ),
     recommended: recommendPrograms(context)
       .flatMap(({ id }) => summaries.get(id) ?? [])

@@ -70,3 +70,9 @@ test('after a loss, pregnancy favourites are left out', () => {
   const favourites = [buildFavourite('week-20')];
   expect(listSectionIds('Your favourites', { favourites, stage })).toBeUndefined();
 });
+
+test('a program started before a pregnancy offers nothing during it', () => {
+  const stage = buildStage({ stage: 'pregnant', dueDate: '2027-06-02' });
+  const enrollments = [buildEnrollment()];
+  expect(listSectionIds('Next in First Steps', { enrollments, stage })).toBeUndefined();
+});

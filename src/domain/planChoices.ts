@@ -1,13 +1,17 @@
-import type { Enrollment, Favourite, Session, SessionLevel, WorkoutLog } from './models';
+import { listFavouriteSessions } from './favourites';
+import type { Enrollment, Favourite, Session, WorkoutLog } from './models';
 import type { PlanEntry } from './plans';
 import { getProgramProgress, listProgramSessions } from './programProgress';
-import { type RecommendationContext, suggestSessions } from './recommendations';
-import { getSafetyPeriod } from './safety';
+import {
+  canSuggestActiveProgram,
+  type RecommendationContext,
+  suggestSessions,
+} from './recommendations';
+import { getSafetyPeriod, isMaternityLevel } from './safety';
 import { getCurrentProgramWeek, getSessionWeek } from './weekLocks';
 
 const SESSIONS_PER_PROGRAM = 3;
 const SUGGESTION_TIME_LIMIT_MIN = 20;
-const LEVELS_HIDDEN_AFTER_LOSS: readonly SessionLevel[] = ['pregnancy', 'postpartum'];
 
 /** A section of the list from which the user chooses a session to plan. */
 export interface SessionChoices {
@@ -27,6 +31,7 @@ function listProgramChoices(enrollment: Enrollment, context: PlanChoiceContext):
   const { catalogue, stage, logs, entries, now } = context;
   const program = catalogue.programsById.get(enrollment.id);
   if (!program || enrollment.status !== 'active') return [];
+  if (!canSuggestActiveProgram(program, context)) return [];
 
   const sessions = listProgramSessions(program, catalogue);
   const { completedSessionIds } = getProgramProgress(sessions, enrollment, logs);
@@ -43,17 +48,11 @@ function listProgramChoices(enrollment: Enrollment, context: PlanChoiceContext):
   return [{ title: `Next in ${program.title}`, programId: program.id, data }];
 }
 
-function listFavouriteSessions({
-  favourites,
-  catalogue,
-  stage,
-  now,
-}: PlanChoiceContext): Session[] {
-  const hiddenLevels = getSafetyPeriod(stage, now) === 'gentle' ? LEVELS_HIDDEN_AFTER_LOSS : [];
-  return [...favourites]
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
-    .flatMap(({ id }) => catalogue.sessionsById.get(id) ?? [])
-    .filter(({ published, level }) => published && !hiddenLevels.includes(level));
+function listFavouriteChoices({ favourites, catalogue, stage, now }: PlanChoiceContext): Session[] {
+  const isGentleMode = getSafetyPeriod(stage, now) === 'gentle';
+  return listFavouriteSessions(favourites, catalogue).filter(
+    ({ published, level }) => published && !(isGentleMode && isMaternityLevel(level)),
+  );
 }
 
 /** The next unplanned sessions of active programs, then favourites, then suggestions. */
@@ -61,7 +60,7 @@ export function listPlanChoices(context: PlanChoiceContext): SessionChoices[] {
   const suggestions = suggestSessions(context, context.logs, SUGGESTION_TIME_LIMIT_MIN);
   return [
     ...context.enrollments.flatMap((enrollment) => listProgramChoices(enrollment, context)),
-    { title: 'Your favourites', data: listFavouriteSessions(context) },
+    { title: 'Your favourites', data: listFavouriteChoices(context) },
     { title: 'Suggested for you', data: suggestions },
   ].filter(({ data }) => data.length > 0);
 }

@@ -163,6 +163,12 @@ describe('program recommendations', () => {
     );
   });
 
+  test('leave out weight loss with "Hide weight and calories"', () => {
+    const context = buildContext({ sessions, programs, profile: { hideBodyMetrics: true } });
+
+    expect(getIds(recommendPrograms(context))).toEqual(['running', 'gentle']);
+  });
+
   test('lead with fathers’ programs for a father', () => {
     const context = buildContext({ sessions, programs, profile: { preferredAudience: 'fathers' } });
 

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { countDaysBetween, DAYS_PER_WEEK, toCalendarDate } from './calendarDates';
+import { toCalendarDate } from './calendarDates';
 import type { CatalogueIndex } from './catalogue';
 import { getDisplayMinutes } from './durations';
 import type {
@@ -15,8 +15,8 @@ import type {
   WorkoutLog,
 } from './models';
 import { listProgramSessions } from './programProgress';
-import { getSafetyPeriod, isSessionSuitable, type SafetyPeriod } from './safety';
-import { POSTPARTUM_WEEK_COUNT } from './stageWeeks';
+import { getSafetyPeriod, isMaternityLevel, isSessionSuitable, type SafetyPeriod } from './safety';
+import { isInFirstYear } from './stageWeeks';
 import {
   canFollowProgram,
   getCurrentProgramWeek,
@@ -28,7 +28,7 @@ export interface RecommendationContext {
   catalogue: CatalogueIndex;
   /** Null for a visitor, who gets a general beginner's recommendations. */
   stage: Stage | null;
-  profile: Pick<Profile, 'level' | 'preferredAudience'> | null;
+  profile: Pick<Profile, 'level' | 'preferredAudience' | 'hideBodyMetrics'> | null;
   now: Date;
 }
 
@@ -63,8 +63,7 @@ function getPreferences({ stage, profile, now }: RecommendationContext): Prefere
   if (period === 'gentle') return { period, levels: ['beginner'], audiences: ['mothers'] };
   if (period) return { period, levels: ['postpartum'], audiences: ['mothers'] };
   if (stage?.stage === 'postpartum') {
-    const isFirstYear =
-      countDaysBetween(stage.birthDate ?? now, now) < POSTPARTUM_WEEK_COUNT * DAYS_PER_WEEK;
+    const isFirstYear = stage.birthDate === null || isInFirstYear(stage.birthDate, now);
     return {
       period,
       levels: isFirstYear ? ['postpartum', ...levels] : [...levels, 'postpartum'],
@@ -95,16 +94,16 @@ function isGentleSession(session: Session): boolean {
   );
 }
 
-/** Whether the app may promote `program`, whatever the user's level and audience. */
-export function isProgramSuitable(program: Program, context: RecommendationContext): boolean {
-  const { catalogue, stage, now } = context;
+/** Whether `program` suits the user's stage and settings, whatever her level and audience. */
+function isProgramSuitable(program: Program, context: RecommendationContext): boolean {
+  const { catalogue, stage, profile, now } = context;
   if (!canFollowProgram(program, stage?.stage)) return false;
   const period = getSafetyPeriod(stage, now);
+  if (program.isWeightLoss && (period !== null || profile?.hideBodyMetrics)) return false;
   if (period === null) {
-    const isStageLevel = !USER_LEVELS.includes(program.level);
-    return !isStageLevel || (program.level === 'postpartum' && stage?.stage === 'postpartum');
+    const isPostpartumMatch = program.level === 'postpartum' && stage?.stage === 'postpartum';
+    return !isMaternityLevel(program.level) || isPostpartumMatch;
   }
-  if (program.isWeightLoss) return false;
   // The weeks of a dated program progress with the stage, so its later sessions do not count.
   if (program.schedule !== 'self_paced') return true;
   const sessions = listProgramSessions(program, catalogue);
@@ -116,6 +115,13 @@ export function isProgramSuitable(program: Program, context: RecommendationConte
     );
   }
   return sessions.every((session) => isSessionSuitable(session, period));
+}
+
+/** Whether the app may suggest the next sessions of `program`, which the user is following. */
+export function canSuggestActiveProgram(program: Program, context: RecommendationContext): boolean {
+  return (
+    getSafetyPeriod(context.stage, context.now) === null || isProgramSuitable(program, context)
+  );
 }
 
 /** The programs that suit the user, best first. */

@@ -5,7 +5,7 @@ import {
   DAYS_PER_WEEK,
   toCalendarDate,
 } from './calendarDates';
-import type { Session, Stage } from './models';
+import type { Session, SessionLevel, Stage } from './models';
 
 /**
  * A period that restricts suggestions.
@@ -22,6 +22,10 @@ const EARLY_POSTPARTUM_DAYS = 12 * DAYS_PER_WEEK;
 const GENTLE_MODE_DAYS = 12 * DAYS_PER_WEEK;
 const POSTNATAL_CHECK_WEEKS = 6;
 const CAESAREAN_POSTNATAL_CHECK_WEEKS = 8;
+
+export function isMaternityLevel(level: SessionLevel): boolean {
+  return level === 'pregnancy' || level === 'postpartum';
+}
 
 /** The first day without gentle mode; null when no loss is recorded. */
 export function getGentleModeEndDate(stage: Stage): CalendarDate | null {

@@ -25,6 +25,10 @@ export function getPostpartumWeek(birthDate: CalendarDate, now: Date): number {
   return clampWeek(elapsedWeeks + 1, POSTPARTUM_WEEK_COUNT);
 }
 
+export function isInFirstYear(birthDate: CalendarDate, now: Date): boolean {
+  return countDaysBetween(birthDate, now) < POSTPARTUM_WEEK_COUNT * DAYS_PER_WEEK;
+}
+
 /** The current pregnancy or postpartum week, or null when `stage` has no date. */
 export function getStageWeek(stage: StageDates, now: Date): number | null {
   if (stage.stage === 'pregnant' && stage.dueDate) return getPregnancyWeek(stage.dueDate, now);

@@ -17,7 +17,21 @@ export function useEnrollmentActions(): EnrollmentActions {
   const attemptSave = useAttemptSave();
   const offerPlanRemoval = useOfferProgramPlanRemoval();
   const { choose, confirm } = useDialog();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
+
+  /** Before the phone's first sync, a start could overwrite an enrollment that has progress. */
+  async function canStart({ program, enrollment }: ProgramSummary): Promise<boolean> {
+    const { sync, records } = requireAccount(account);
+    try {
+      if (enrollment || (await sync.hasSynced())) return true;
+      await sync.synchronize();
+      if (!(await records.get('enrollments', program.id))) return true;
+      showToast({ kind: 'information', message: 'We’ve found your progress in this program' });
+    } catch (error) {
+      showError(error);
+    }
+    return false;
+  }
 
   /** Resolves with the instant from which logs count, or with null when the user cancels. */
   async function chooseStartInstant({ enrollment, state, progress }: ProgramSummary) {
@@ -47,6 +61,7 @@ export function useEnrollmentActions(): EnrollmentActions {
   return {
     async startProgram(summary) {
       const { id, title } = summary.program;
+      if (!(await canStart(summary))) return;
       const startedAt = await chooseStartInstant(summary);
       if (!startedAt) return;
       const isSaved = await attemptSave(() =>

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useRequiredAccount } from '../context/AuthContext';
+import { completeEnrollment } from '../services/account/enrollments';
 import type { Collection } from '../services/database/documentStore';
 import { useProgramsQuery } from './usePrograms';
 
@@ -13,20 +14,20 @@ export const PENDING_CELEBRATIONS: Collection<{ programId: string }> = {
 
 /** Mounted once: marks an active enrollment completed when its logs cover every session. */
 export function useEnrollmentCompletion(): void {
-  const { records, documents } = useRequiredAccount();
+  const account = useRequiredAccount();
   const summaries = useProgramsQuery().data?.summaries;
   const completedProgramId = [...(summaries?.values() ?? [])].find(
     ({ enrollment, progress }) => enrollment?.status === 'active' && progress.isComplete,
   )?.program.id;
 
-  const { mutate: completeEnrollment } = useMutation({
+  const { mutate: completeProgram } = useMutation({
     async mutationFn(programId: string) {
-      await documents.put(PENDING_CELEBRATIONS, { programId }, programId);
-      await records.update('enrollments', programId, { status: 'completed' });
+      await account.documents.put(PENDING_CELEBRATIONS, { programId }, programId);
+      await completeEnrollment(account, programId, summaries?.get(programId)?.sessions ?? []);
     },
   });
 
   useEffect(() => {
-    if (completedProgramId) completeEnrollment(completedProgramId);
-  }, [completedProgramId, completeEnrollment]);
+    if (completedProgramId) completeProgram(completedProgramId);
+  }, [completedProgramId, completeProgram]);
 }

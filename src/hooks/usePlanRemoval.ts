@@ -1,13 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { requireAccount, useAccount } from '../context/AuthContext';
 import { useDialog } from '../context/DialogContext';
 import { useToast } from '../context/ToastContext';
 import type { PlannedSession } from '../domain/models';
-import { listPendingProgramPlans, listPregnancyPlans } from '../domain/plans';
+import { listPendingProgramPlans } from '../domain/plans';
 import { formatCount } from '../domain/text';
 import { deletePlan } from '../services/planning/planScheduler';
-import { useCatalogueQuery } from './useCatalogue';
 import { usePlanEntriesQuery, usePlanningContext } from './usePlans';
 import { useRemoveRecordsMutation } from './useRecords';
 
@@ -56,22 +54,5 @@ export function useOfferProgramPlanRemoval(): (programId: string) => Promise<voi
     await removePlans
       .mutateAsync(planIds)
       .catch(() => showToast({ kind: 'error', message: "The plans couldn't be removed." }));
-  };
-}
-
-/** Returns a function that removes the pregnancy's plans after a loss, silently and offline too. */
-export function useRemovePregnancyPlans(): () => Promise<void> {
-  const account = useAccount();
-  const { data: catalogue } = useCatalogueQuery();
-
-  return async () => {
-    // A phone that has never loaded the catalogue has scheduled nothing and cannot classify plans.
-    if (!catalogue) return;
-    const { records } = requireAccount(account);
-    const plans = listPregnancyPlans(await records.list('plannedSessions'), catalogue, new Date());
-    await records.remove(
-      'plannedSessions',
-      plans.map(({ id }) => id),
-    );
   };
 }

@@ -1,7 +1,7 @@
 import { requireAccount, useAccount } from '../context/AuthContext';
 import { useDialog } from '../context/DialogContext';
 import { applyStageForm, parseStageForm, type StageFormValues } from '../domain/stageForm';
-import { leaveEndedPrograms } from '../services/account/stageChanges';
+import { leaveEndedPrograms } from '../services/account/enrollments';
 import { useAttemptSave } from './useAttemptSave';
 import { useEnrollmentActions } from './useEnrollmentActions';
 import { useOfferProgramPlanRemoval } from './usePlanRemoval';

@@ -1,12 +1,10 @@
 import { useRequiredAccount } from '../context/AuthContext';
 import { useToast } from '../context/ToastContext';
 import { toCalendarDate } from '../domain/calendarDates';
-import { createStageAfterLoss, type StageFields } from '../domain/stageForm';
-import { leaveEndedPrograms } from '../services/account/stageChanges';
-import { removeResumeStates } from '../services/playback/resumeStates';
+import type { StageFields } from '../domain/stageForm';
+import { saveLoss } from '../services/account/pregnancyLoss';
 import { useAttemptSave } from './useAttemptSave';
 import { useCatalogueQuery } from './useCatalogue';
-import { useRemovePregnancyPlans } from './usePlanRemoval';
 import { useStageQuery } from './useProfile';
 
 interface StageActions {
@@ -21,7 +19,6 @@ export function useStageActions(): StageActions {
   const catalogue = useCatalogueQuery().data;
   const stage = useStageQuery().data;
   const attemptSave = useAttemptSave();
-  const removePregnancyPlans = useRemovePregnancyPlans();
   const { showToast } = useToast();
 
   const updateStage = (fields: Partial<StageFields>) =>
@@ -35,16 +32,7 @@ export function useStageActions(): StageActions {
     },
 
     async recordLoss() {
-      const pregnancySessionIds = [...(catalogue?.sessionsById.values() ?? [])]
-        .filter(({ level }) => level === 'pregnancy' || level === 'postpartum')
-        .map(({ id }) => id);
-      await attemptSave(async () => {
-        await removePregnancyPlans();
-        await removeResumeStates(account, pregnancySessionIds);
-        await leaveEndedPrograms(account, catalogue, 'general');
-        // The stage is last: after a failure the action is still on screen and can be repeated.
-        await updateStage(createStageAfterLoss(new Date()));
-      });
+      await attemptSave(() => saveLoss(account, catalogue));
     },
 
     async turnOffGentleMode() {

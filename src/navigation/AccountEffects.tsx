@@ -1,7 +1,9 @@
+import { useDialogCleanup } from '../context/DialogContext';
 import { useAbandonedPlaybackLogs } from '../hooks/useAbandonedPlaybackLogs';
 import { useEnrollmentCompletion } from '../hooks/useEnrollmentCompletion';
 import { useEntitlementUpdates } from '../hooks/useEntitlement';
 import { useLiveConnection } from '../hooks/useLiveEvents';
+import { useLossReconciliation } from '../hooks/useLossReconciliation';
 import { usePhotoUploads } from '../hooks/usePhotoUploads';
 import { usePlanScheduling } from '../hooks/usePlanScheduling';
 import { useAutomaticSync } from '../hooks/useSync';
@@ -13,7 +15,9 @@ export function AccountEffects() {
   useEntitlementUpdates();
   useEnrollmentCompletion();
   useAbandonedPlaybackLogs();
+  useLossReconciliation();
   usePlanScheduling();
   usePhotoUploads();
+  useDialogCleanup();
   return null;
 }
