@@ -175,6 +175,16 @@ describe('program recommendations', () => {
     expect(recommendPrograms(context)[0]?.id).toBe('fathers');
   });
 
+  test('after a loss the full list ends with pregnancy, postpartum and weight loss', () => {
+    const context = buildContext({ sessions, programs, stage: AFTER_LOSS });
+
+    expect(getIds(sortPrograms(context)).slice(-3)).toEqual([
+      'pregnancy',
+      'postpartum',
+      'weight-loss',
+    ]);
+  });
+
   test('the full list ends with the dated programs of other stages', () => {
     expect(getIds(sortPrograms(buildContext({ sessions, programs }))).slice(-2)).toEqual([
       'pregnancy',

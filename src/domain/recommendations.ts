@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { toCalendarDate } from './calendarDates';
 import type { CatalogueIndex } from './catalogue';
 import { getDisplayMinutes } from './durations';
+import { USER_LEVELS } from './labels';
 import type {
   Activity,
   Audience,
@@ -37,7 +38,6 @@ export const TIME_LIMITS_MIN = [5, 10, 20, 40] as const;
 const SUGGESTION_COUNT = 8;
 const RECENT_LOG_DAYS = 7;
 const RECENT_PROGRAM_WEEKS = 4;
-const USER_LEVELS: readonly SessionLevel[] = ['beginner', 'intermediate', 'advanced'];
 const GENTLE_ACTIVITIES: readonly Activity[] = ['relaxation', 'stretching', 'yoga'];
 /** The catalogue has no flag for a general session whose text mentions these subjects. */
 const SENSITIVE_TEXT_PATTERN =
@@ -143,12 +143,27 @@ export function recommendPrograms(context: RecommendationContext): Program[] {
     .map(({ program }) => program);
 }
 
-/** Every program: recommended ones, other suitable ones, then the rest. */
+function isSensitiveAfterLoss(program: Program): boolean {
+  return program.isWeightLoss || isMaternityLevel(program.level) || hasSensitiveText(program);
+}
+
+/** Recommended programs, other suitable ones, then the rest; after a loss, sensitive ones last. */
 export function sortPrograms(context: RecommendationContext): Program[] {
   const { programs } = context.catalogue;
   if (!context.stage) return programs;
   const suitablePrograms = programs.filter((program) => isProgramSuitable(program, context));
-  return [...new Set([...recommendPrograms(context), ...suitablePrograms, ...programs])];
+  const isGentleMode = getSafetyPeriod(context.stage, context.now) === 'gentle';
+  const neutralPrograms = isGentleMode
+    ? programs.filter((item) => !isSensitiveAfterLoss(item))
+    : [];
+  return [
+    ...new Set([
+      ...recommendPrograms(context),
+      ...suitablePrograms,
+      ...neutralPrograms,
+      ...programs,
+    ]),
+  ];
 }
 
 function listSuggestibleSessions(context: RecommendationContext, preferences: Preferences) {
