@@ -15,7 +15,7 @@ export interface PositionSample {
   isSeekTarget?: boolean;
 }
 
-export interface Measurement {
+interface PlayedTime {
   playedSec: number;
   /** The current position, and the `baseline` of the next measurement. */
   baseline: PositionSample;
@@ -30,7 +30,7 @@ function getElapsedSec(baseline: PositionSample, timeMs: number): number {
 }
 
 /** An advance counts when the elapsed time allows it at the playback rate; otherwise it is a seek. */
-export function measurePlayedTime(baseline: PositionSample, sample: PositionSample): Measurement {
+export function measurePlayedTime(baseline: PositionSample, sample: PositionSample): PlayedTime {
   const elapsedSec = getElapsedSec(baseline, sample.timeMs);
   const playbackRate = Math.max(baseline.playbackRate, sample.playbackRate);
   const advanceSec = sample.positionSec - baseline.positionSec;

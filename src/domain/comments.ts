@@ -7,7 +7,7 @@ import type { Comment, User } from './models';
 import { DEFAULT_DISPLAY_NAME, displayNameSchema } from './profileValidation';
 import { countCodePoints, createTextSchema, formatCount } from './text';
 
-export const MAX_COMMENT_LENGTH = 1000;
+const MAX_COMMENT_LENGTH = 1000;
 const COUNTDOWN_THRESHOLD = 100;
 const MINUTES_PER_HOUR = 60;
 

@@ -23,9 +23,13 @@ export const LEVEL_LABELS: Record<SessionLevel, string> = {
   advanced: 'Advanced',
 };
 
-export const USER_LEVEL_OPTIONS = (['beginner', 'intermediate', 'advanced'] as const).map(
-  (value) => ({ value, label: LEVEL_LABELS[value] }),
-);
+/** Easiest first. */
+export const USER_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+
+export const USER_LEVEL_OPTIONS = USER_LEVELS.map((value) => ({
+  value,
+  label: LEVEL_LABELS[value],
+}));
 
 export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   none: 'No equipment',

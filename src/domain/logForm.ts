@@ -11,7 +11,7 @@ import {
 } from './units';
 
 export const MAX_NOTE_LENGTH = 500;
-export const MAX_REWORK_LENGTH = 200;
+const MAX_REWORK_LENGTH = 200;
 
 /** The fields of a log that the user enters. */
 export type LogDetails = Pick<WorkoutLog, 'feeling' | 'loadsKg' | 'rework' | 'note'>;

@@ -1,12 +1,11 @@
 import { FEELING_LABELS } from './labels';
 import type { Units, WorkoutLog } from './models';
+import { sortLogs } from './statistics';
 import { formatQuantity, WEIGHT_UNITS } from './units';
 
 /** The logs of one session, newest first. */
 export function listSessionLogs(logs: readonly WorkoutLog[], sessionId: string): WorkoutLog[] {
-  return logs
-    .filter((log) => log.sessionId === sessionId)
-    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+  return sortLogs(logs.filter((log) => log.sessionId === sessionId));
 }
 
 /** "6 kg, felt good"; empty when the log has neither loads nor a feeling. */

@@ -27,7 +27,6 @@ export type Program = Schemas['Program'];
 export type Session = Schemas['Session'];
 export type SessionDetail = Schemas['SessionDetail'];
 export type SessionLevel = Schemas['SessionLevel'];
-export type SessionNote = Schemas['SessionNote'];
 export type SignUpRequest = Schemas['SignUpRequest'];
 export type Stage = Schemas['Stage'];
 export type StageName = Schemas['StageName'];

@@ -2,7 +2,7 @@ import { isCalendarDate, type CalendarDate } from './calendarDates';
 import { formatLongDate } from './dateFormats';
 import type { Photo, Pose } from './models';
 
-export const MAX_PHOTO_SIZE_PX = 2048;
+const MAX_PHOTO_SIZE_PX = 2048;
 
 export const POSE_LABELS: Record<Pose, string> = { front: 'Front', side: 'Side', back: 'Back' };
 

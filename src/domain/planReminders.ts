@@ -7,7 +7,7 @@ import type { Entitlement } from './models';
 import { getPlanTarget, type PlanEntry, type PlanTarget, type ReminderMinutes } from './plans';
 
 /** iOS keeps about 64 pending notifications; later reminders follow as the nearest ones pass. */
-export const MAX_SCHEDULED_REMINDERS = 60;
+const MAX_SCHEDULED_REMINDERS = 60;
 
 export interface Reminder {
   /** The plan's id. */

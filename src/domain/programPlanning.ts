@@ -16,7 +16,7 @@ import { getSessionLocks } from './weekLocks';
 
 const PLANNED_WEEK_COUNT = 4;
 
-export interface ProgramSchedule {
+export interface WeeklySchedule {
   /** 0 is Sunday. */
   weekdays: readonly Day[];
   time: ClockTime;
@@ -41,7 +41,7 @@ export interface ProposedPlan {
 }
 
 /** The future instants of `schedule` within four weeks of today. */
-function listScheduleInstants({ weekdays, time }: ProgramSchedule, now: Date): Date[] {
+function listScheduleInstants({ weekdays, time }: WeeklySchedule, now: Date): Date[] {
   const today = toCalendarDate(now);
   return Array.from({ length: PLANNED_WEEK_COUNT * DAYS_PER_WEEK }, (_, index) =>
     addCalendarDays(today, index),
@@ -67,7 +67,7 @@ function listProgramEntries({ program, enrollment, entries }: ProgramPlanningCon
  * program's sessions, or when an earlier session of the program is planned after it.
  */
 export function proposeProgramPlans(
-  schedule: ProgramSchedule,
+  schedule: WeeklySchedule,
   context: ProgramPlanningContext,
 ): ProposedPlan[] {
   const { program, catalogue, enrollment, stage, logs, now } = context;

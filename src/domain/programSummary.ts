@@ -15,7 +15,7 @@ import { formatCount } from './text';
 import { canFollowProgram, getCurrentProgramWeek } from './weekLocks';
 
 /** `paused` is an enrollment that is neither active nor fully done, and has progress to keep. */
-export type ProgramState = 'new' | 'active' | 'paused' | 'completed';
+type ProgramState = 'new' | 'active' | 'paused' | 'completed';
 
 /** A program as it stands for one user. */
 export interface ProgramSummary {

@@ -25,7 +25,7 @@ export const WARNING_SYMPTOMS: Record<WarningSymptomsKind, readonly string[]> = 
   loss: [...RECOVERY_SYMPTOMS, 'Fluid leaking', ...GENERAL_SYMPTOMS],
 };
 
-export const IMPACT_GUIDANCE =
+const IMPACT_GUIDANCE =
   'Running and jumping wait until 12 weeks after the birth, and until you have no leaking, heaviness or pain.';
 
 export const HEALTH_GUIDANCE: Record<WarningSymptomsKind, readonly string[]> = {

@@ -8,7 +8,7 @@ import {
 } from './calendarDates';
 import type { Activity, Session, WorkoutLog } from './models';
 
-export interface Totals {
+interface Totals {
   sessionCount: number;
   activeSec: number;
 }

@@ -8,7 +8,6 @@ import { toCalendarDate } from '../domain/calendarDates';
 import { formatCount } from '../domain/text';
 import type { Account } from '../services/account/account';
 import { deleteAccount, fetchUser, type AccountDeletionRequest } from '../services/api/accountApi';
-import { getErrorMessage } from '../services/api/apiError';
 import type { AppServices } from '../services/appServices';
 import { countQueuedPhotos, uploadQueuedPhotos } from '../services/photos/photoQueue';
 import { logResumeState, RESUME_STATES } from '../services/playback/resumeStates';
@@ -32,7 +31,7 @@ export function useSignOutMutation() {
   const services = useServices();
   const account = useRequiredAccount();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const { showError } = useToast();
 
   const confirmSignOut = () =>
     confirm({
@@ -63,14 +62,14 @@ export function useSignOutMutation() {
       const unsentCount = await countUnsentWrites(account);
       if (unsentCount === 0 || (await confirmLoss(unsentCount))) await services.auth.signOut();
     },
-    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 }
 
 export function useExportMutation() {
   const services = useServices();
   const account = useRequiredAccount();
-  const { showToast } = useToast();
+  const { showError } = useToast();
   return useMutation({
     async mutationFn() {
       await sendQueuedWrites(services, account);
@@ -82,7 +81,7 @@ export function useExportMutation() {
         fileName: `fernwell-${toCalendarDate(new Date())}.zip`,
       });
     },
-    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+    onError: showError,
   });
 }
 

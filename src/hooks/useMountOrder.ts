@@ -1,5 +1,7 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 
+import { createEmitter } from '../services/emitter';
+
 export interface MountRegistry {
   register: (id: string) => () => void;
   subscribe: (listener: () => void) => () => void;
@@ -9,11 +11,11 @@ export interface MountRegistry {
 /** Records the mounted instances of one component, oldest first. */
 export function createMountRegistry(): MountRegistry {
   let ids: readonly string[] = [];
-  const listeners = new Set<() => void>();
+  const changes = createEmitter();
 
   function setIds(nextIds: readonly string[]) {
     ids = nextIds;
-    listeners.forEach((listener) => listener());
+    void changes.emit();
   }
 
   return {
@@ -21,10 +23,7 @@ export function createMountRegistry(): MountRegistry {
       setIds([...ids, id]);
       return () => setIds(ids.filter((otherId) => otherId !== id));
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
     getIds: () => ids,
   };
 }

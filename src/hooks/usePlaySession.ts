@@ -11,7 +11,6 @@ import { getSafetyPeriod, getWarningSymptomsKind, needsSafetyNotice } from '../d
 import { getSafetyNotice } from '../domain/safetyCopy';
 import { getSessionLocks } from '../domain/weekLocks';
 import type { Account } from '../services/account/account';
-import { getErrorMessage } from '../services/api/apiError';
 import { ENTITLEMENT } from '../services/billing/billing';
 import { useCatalogueQuery } from './useCatalogue';
 import { useIsOnline } from './useConnectivity';
@@ -24,7 +23,7 @@ export function usePlaySession(): (session: Session, programId?: string) => Prom
   const programs = useCatalogueQuery().data?.programs ?? [];
   const isOnline = useIsOnline();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const isPendingRef = useRef(false);
 
   const showInformation = (message: string) => showToast({ kind: 'information', message });
@@ -70,7 +69,7 @@ export function usePlaySession(): (session: Session, programId?: string) => Prom
     try {
       await openPlayer(account, session, programId);
     } catch (error) {
-      showToast({ kind: 'error', message: getErrorMessage(error) });
+      showError(error);
     } finally {
       isPendingRef.current = false;
     }

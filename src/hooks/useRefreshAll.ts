@@ -2,13 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '../context/AuthContext';
 import { useToast } from '../context/ToastContext';
-import { getErrorMessage } from '../services/api/apiError';
 
 /** Returns a function that syncs and refreshes every mounted resource, with a toast on failure. */
 export function useRefreshAll(): () => Promise<void> {
   const account = useAccount();
   const queryClient = useQueryClient();
-  const { showToast } = useToast();
+  const { showError } = useToast();
   return async () => {
     try {
       await Promise.all([
@@ -16,7 +15,7 @@ export function useRefreshAll(): () => Promise<void> {
         queryClient.invalidateQueries({ queryKey: ['refresh'] }, { throwOnError: true }),
       ]);
     } catch (error) {
-      showToast({ kind: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   };
 }

@@ -12,14 +12,13 @@ import { useBillingMutation } from '../../hooks/useBilling';
 import { useEntitlementQuery } from '../../hooks/useEntitlement';
 import { useProfileQuery, useStageQuery } from '../../hooks/useProfile';
 import { useUpdateRecordMutation } from '../../hooks/useRecords';
-import { getErrorMessage } from '../../services/api/apiError';
 import { MembershipCard } from './MembershipCard';
 import { ProfileHeader } from './ProfileHeader';
 
 export function MemberSettings() {
   const navigation = useNavigation();
   const { user } = useRequiredAccount();
-  const { showToast } = useToast();
+  const { showError } = useToast();
   const { data: profile } = useProfileQuery();
   const { data: stage } = useStageQuery();
   const { data: entitlement } = useEntitlementQuery();
@@ -30,8 +29,7 @@ export function MemberSettings() {
 
   if (!profile || !stage) return <SkeletonList />;
 
-  const onError = (error: Error) => showToast({ kind: 'error', message: getErrorMessage(error) });
-  const openManagement = () => billing.mutate('openManagement', { onError });
+  const openManagement = () => billing.mutate('openManagement', { onError: showError });
   const editProfile = () => navigation.navigate('EditProfile');
 
   return (
@@ -70,7 +68,7 @@ export function MemberSettings() {
           label="Hide weight and calories"
           value={profile.hideBodyMetrics}
           onChange={(hideBodyMetrics) =>
-            updateProfile.mutate({ id: profile.id, hideBodyMetrics }, { onError })
+            updateProfile.mutate({ id: profile.id, hideBodyMetrics }, { onError: showError })
           }
         />
         <SettingsRow

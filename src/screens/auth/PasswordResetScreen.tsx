@@ -13,7 +13,7 @@ import {
 import { usePasswordResetMutation, useResetCodeMutation } from '../../hooks/useAuthentication';
 import type { StackScreenProps } from '../../navigation/types';
 import type { PasswordResetRequest } from '../../services/api/accountApi';
-import { getErrorMessage, getFieldMessages } from '../../services/api/apiError';
+import { getFieldMessages } from '../../services/api/apiError';
 import { AuthCard } from './AuthCard';
 import { CodeField } from './CodeField';
 import { EmailField, SubmitButton } from './credentialFields';
@@ -32,7 +32,7 @@ export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>
   const [step, setStep] = useState<Step>('email');
   const requestCode = useResetCodeMutation();
   const resetPassword = usePasswordResetMutation();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
 
   async function submitStep(
     values: PasswordResetRequest,
@@ -59,7 +59,7 @@ export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>
   function resendCode(email: string) {
     requestCode.mutate(email, {
       onSuccess: () => showToast({ message: 'A new code is on its way.' }),
-      onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+      onError: showError,
     });
   }
 

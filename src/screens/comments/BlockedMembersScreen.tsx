@@ -66,7 +66,7 @@ export function BlockedMembersScreen() {
 
 function BlockedMemberRow({ block }: { block: UserBlock }) {
   const unblock = useUnblockMutation();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const isOnline = useIsOnline();
   const now = useNow();
 
@@ -75,7 +75,7 @@ function BlockedMemberRow({ block }: { block: UserBlock }) {
       await unblock.mutateAsync(block.userId);
       showToast({ message: `${block.displayName} is unblocked` });
     } catch (error) {
-      showToast({ kind: 'error', message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

@@ -9,7 +9,6 @@ import { listCommentActions, type CommentAction } from '../../domain/comments';
 import type { Comment } from '../../domain/models';
 import { useCommentActionMutation } from '../../hooks/useComments';
 import { useIsOnline } from '../../hooks/useConnectivity';
-import { getErrorMessage } from '../../services/api/apiError';
 
 interface ActionCopy {
   icon: IconName;
@@ -75,7 +74,7 @@ interface CommentMenuProps {
 export function CommentMenu({ sessionId, comment, onClose }: CommentMenuProps) {
   const { user } = useRequiredAccount();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const isOnline = useIsOnline();
   const { mutateAsync: sendAction } = useCommentActionMutation(sessionId);
 
@@ -92,7 +91,7 @@ export function CommentMenu({ sessionId, comment, onClose }: CommentMenuProps) {
         await sendAction({ action, target });
         showToast({ message: successMessage });
       } catch (error) {
-        showToast({ kind: 'error', message: getErrorMessage(error) });
+        showError(error);
       }
     };
     const isDestructive = action === 'delete';

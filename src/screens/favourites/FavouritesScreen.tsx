@@ -14,15 +14,13 @@ import { SessionList } from '../../components/SessionList';
 import { SessionRow } from '../../components/SessionRow';
 import { VisitorState } from '../../components/VisitorState';
 import { useAccount } from '../../context/AuthContext';
-import type { Favourite, Session } from '../../domain/models';
+import { listFavouriteSessions } from '../../domain/favourites';
+import type { Session } from '../../domain/models';
 import { formatCount } from '../../domain/text';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useRecordsQuery } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-
-const selectNewestFirst = (favourites: Favourite[]) =>
-  [...favourites].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 
 const renderRow: ListRenderItem<Session> = ({ item }) => (
   <SessionRow session={item} trailing={<FavouriteButton session={item} hasUndo />} />
@@ -50,9 +48,9 @@ export function FavouritesScreen() {
 function FavouriteList() {
   const navigation = useNavigation<StackScreenProps<'Favourites'>['navigation']>();
   const catalogue = useCatalogueQuery().data;
-  const { data: favourites, isError, refetch } = useRecordsQuery('favourites', selectNewestFirst);
+  const { data: favourites, isError, refetch } = useRecordsQuery('favourites');
   const sessions = useMemo(
-    () => catalogue && favourites?.flatMap(({ id }) => catalogue.sessionsById.get(id) ?? []),
+    () => catalogue && favourites && listFavouriteSessions(favourites, catalogue),
     [catalogue, favourites],
   );
 

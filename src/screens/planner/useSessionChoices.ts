@@ -1,16 +1,17 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import type { Session } from '../../domain/models';
 import { listPlanChoices, type SessionChoices } from '../../domain/planChoices';
-import { sortSuitableFirst } from '../../domain/safety';
-import { buildSearchIndex, EMPTY_FILTERS, searchSessions } from '../../domain/search';
+import { EMPTY_FILTERS } from '../../domain/search';
 import { formatCount } from '../../domain/text';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useNow } from '../../hooks/useNow';
 import { usePlanEntriesQuery } from '../../hooks/usePlans';
 import { useProfileQuery, useStageQuery } from '../../hooks/useProfile';
 import { useRecordsQuery } from '../../hooks/useRecords';
-import { useSafetyPeriod } from '../../hooks/useSafety';
-import { useSessionLocks } from '../../hooks/useSessionLocks';
+import { useSearchResults } from '../search/useSearchResults';
+
+const NO_SESSIONS: Session[] = [];
 
 function useDefaultChoices(): SessionChoices[] | undefined {
   const { data: catalogue } = useCatalogueQuery();
@@ -41,19 +42,12 @@ function useDefaultChoices(): SessionChoices[] | undefined {
 export function useSessionChoices(query: string): SessionChoices[] | undefined {
   const defaultChoices = useDefaultChoices();
   const sessions = useCatalogueQuery().data?.sessions;
-  const safetyPeriod = useSafetyPeriod();
-  const locks = useSessionLocks();
   const deferredQuery = useDeferredValue(query.trim());
-  const isSearching = deferredQuery !== '';
+  const isSearching = deferredQuery !== '' && sessions !== undefined;
+  const data = useSearchResults(isSearching ? sessions : NO_SESSIONS, deferredQuery, EMPTY_FILTERS);
 
-  const index = useMemo(
-    () => (isSearching && sessions ? buildSearchIndex(sessions) : null),
-    [isSearching, sessions],
-  );
   return useMemo(() => {
-    if (!index) return defaultChoices;
-    const matches = searchSessions(index, deferredQuery, EMPTY_FILTERS);
-    const data = sortSuitableFirst(matches, safetyPeriod, locks);
+    if (!isSearching) return defaultChoices;
     return data.length > 0 ? [{ title: formatCount(data.length, 'session'), data }] : [];
-  }, [index, defaultChoices, deferredQuery, safetyPeriod, locks]);
+  }, [isSearching, defaultChoices, data]);
 }

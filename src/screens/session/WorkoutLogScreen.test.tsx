@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSession, buildWorkoutLog } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/userActions';
 
 const log = buildWorkoutLog({ id: 'log', loadsKg: 6, calories: 28, isCaloriesEstimated: true });
 
@@ -16,13 +17,11 @@ async function renderLog(options = {}) {
   return phone;
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
 it('saves an edit and leaves the calories alone', async () => {
   const phone = await renderLog({ profile: { weightKg: 90 } });
   fireEvent.press(screen.getByRole('radio', { name: 'Great' }));
   fireEvent.changeText(screen.getByLabelText('Loads'), '7,5');
-  pressButton('Save changes');
+  await pressButton('Save changes');
   await waitFor(() =>
     expect(phone.server.records.list('workoutLogs')).toMatchObject([
       { feeling: 5, loadsKg: 7.5, calories: 28 },
@@ -33,21 +32,21 @@ it('saves an edit and leaves the calories alone', async () => {
 it('shows a message on malformed loads', async () => {
   await renderLog();
   fireEvent.changeText(screen.getByLabelText('Loads'), 'abc');
-  pressButton('Save changes');
+  await pressButton('Save changes');
   expect(await screen.findByText(/^Enter a number in kg/)).toBeOnTheScreen();
 });
 
 it('deletes the log after confirmation', async () => {
   const phone = await renderLog();
-  pressButton('Delete this entry');
-  pressButton('Delete');
+  await pressButton('Delete this entry');
+  await pressButton('Delete');
   await waitFor(() => expect(phone.server.records.list('workoutLogs')).toEqual([]));
 });
 
 it('asks before discarding typed text', async () => {
   await renderLog();
   fireEvent.changeText(screen.getByLabelText('Note'), 'Slower');
-  pressButton('Back');
+  await pressButton('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 

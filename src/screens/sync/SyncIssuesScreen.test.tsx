@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSession, buildWorkoutLog } from '../../../test/builders';
 import { launchApp } from '../../../test/renderApp';
 import { createTestPhone } from '../../../test/testPhone';
+import { pressButton } from '../../../test/userActions';
 import type { SyncRequest } from '../../domain/models';
 
 const sessions = [buildSession({ id: 'session', title: 'Core pilates' })];
@@ -22,10 +23,6 @@ async function launchWithRejectedLog(path: string) {
   await account.sync.synchronize();
   phone.server.addRoute('POST /sync', ({ body }) => ({ body: handleSync(body as SyncRequest) }));
   launchApp(phone, path);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('leads from the banner to what must be corrected', async () => {
@@ -60,4 +57,12 @@ it('hides the unreachable banner after a successful Retry', async () => {
   }));
   await pressButton('Retry sync');
   await waitFor(() => expect(screen.queryAllByText("Can't reach Fernwell")).toHaveLength(0));
+});
+
+it('does not blame the connection when the server refuses the sync', async () => {
+  const phone = createTestPhone({ sessions });
+  await phone.signIn();
+  phone.server.addRoute('POST /sync', () => ({ status: 400 }));
+  launchApp(phone, 'favourites');
+  expect(await screen.findByText("Can't sync right now")).toBeOnTheScreen();
 });
