@@ -91,7 +91,7 @@ describe('any sequence of playing, waiting and seeking', () => {
   const runOptions = { seed: 5, numRuns: 500 };
 
   /** Runs `steps` on an ideal player and on the state, which sees only the player's samples. */
-  function simulate(steps: Step[]) {
+  function simulatePlayback(steps: Step[]) {
     const player = { positionSec: 0, timeMs: 0, playbackRate: 1 };
     let state = applySample(createState(), { ...player });
     let playedSec = 0;
@@ -119,7 +119,7 @@ describe('any sequence of playing, waiting and seeking', () => {
 
   it('has an active time equal to the video time played', () => {
     const property = fc.property(stepsArbitrary, (steps) => {
-      const { state, playedSec } = simulate(steps);
+      const { state, playedSec } = simulatePlayback(steps);
       expect(state.progress.activeSec).toBeCloseTo(playedSec, 6);
     });
     fc.assert(property, runOptions);
@@ -127,7 +127,7 @@ describe('any sequence of playing, waiting and seeking', () => {
 
   it('opens Session Complete exactly once when the run is completed and long enough', () => {
     const property = fc.property(stepsArbitrary, (steps) => {
-      const { state, summaryCount } = simulate(steps);
+      const { state, summaryCount } = simulatePlayback(steps);
       const { isCompleted, activeSec } = state.progress;
       expect(summaryCount).toBe(isCompleted && activeSec >= 60 ? 1 : 0);
     });

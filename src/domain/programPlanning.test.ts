@@ -51,7 +51,7 @@ interface Options {
   logs?: WorkoutLog[];
 }
 
-function propose(program: Program, options: Options = {}) {
+function proposePlans(program: Program, options: Options = {}) {
   const { weekdays = [1, 5], stage = buildStage(), plans = [], logs = [] } = options;
   const now = options.now ?? new Date('2027-01-13T10:00');
   const entries = listPlanEntries(plans, logs, catalogue, now);
@@ -70,11 +70,11 @@ const buildPlan = (sessionId: string, localTime: string, fields: Partial<Planned
 
 describeInTimeZones(() => {
   test('sessions are planned in order on the chosen weekdays', () => {
-    expect(summarize(propose(short))).toEqual(['01-15 one', '01-18 two', '01-22 three']);
+    expect(summarize(proposePlans(short))).toEqual(['01-15 one', '01-18 two', '01-22 three']);
   });
 
   test("today is left out once the time has passed, and so is the fifth week's day", () => {
-    expect(summarize(propose(short, { weekdays: [3] }))).toEqual([
+    expect(summarize(proposePlans(short, { weekdays: [3] }))).toEqual([
       '01-20 one',
       '01-27 two',
       '02-03 three',
@@ -82,7 +82,7 @@ describeInTimeZones(() => {
   });
 
   test("a pregnancy day gets a session of that day's week", () => {
-    expect(summarize(propose(pregnancy, { stage: PREGNANT, weekdays: [5] }))).toEqual([
+    expect(summarize(proposePlans(pregnancy, { stage: PREGNANT, weekdays: [5] }))).toEqual([
       '01-15 pregnancy-20a',
       '01-22 pregnancy-21a',
       '01-29 pregnancy-22a',
@@ -92,15 +92,13 @@ describeInTimeZones(() => {
 
   test('a postpartum day stays free until the next week opens', () => {
     const stage = buildStage({ stage: 'postpartum', birthDate: '2027-01-13' });
-    expect(summarize(propose(postpartum, { stage, weekdays: [4, 5, 6] })).slice(0, 3)).toEqual([
-      '01-14 postpartum-1a',
-      '01-15 postpartum-1b',
-      '01-21 postpartum-2a',
-    ]);
+    expect(summarize(proposePlans(postpartum, { stage, weekdays: [4, 5, 6] })).slice(0, 3)).toEqual(
+      ['01-14 postpartum-1a', '01-15 postpartum-1b', '01-21 postpartum-2a'],
+    );
   });
 
   test("a self-paced program waits for a session that another program's week locks", () => {
-    expect(summarize(propose(borrowing, { stage: PREGNANT }))).toEqual([
+    expect(summarize(proposePlans(borrowing, { stage: PREGNANT }))).toEqual([
       '01-15 one',
       '01-29 pregnancy-22a',
       '02-01 two',
@@ -127,7 +125,7 @@ describeInTimeZones(() => {
 
     test('every plan is at 08:00 on a chosen weekday of the next four weeks', () => {
       const property = fc.property(scenarios, ({ program, ...options }) => {
-        const proposals = propose(program, options);
+        const proposals = proposePlans(program, options);
         expect(proposals).not.toEqual([]);
         for (const { at } of proposals) {
           expect(toSlot(at).time).toBe('08:00');
@@ -140,7 +138,7 @@ describeInTimeZones(() => {
 
     test('no session is planned before it unlocks', () => {
       const property = fc.property(scenarios, ({ program, ...options }) => {
-        const lockedProposals = propose(program, options).filter(({ session, at }) =>
+        const lockedProposals = proposePlans(program, options).filter(({ session, at }) =>
           getSessionLocks(programs, options.stage, at).has(session.id),
         );
         expect(lockedProposals).toEqual([]);
@@ -150,10 +148,10 @@ describeInTimeZones(() => {
 
     test('planning again with the same schedule adds nothing', () => {
       const property = fc.property(scenarios, ({ program, ...options }) => {
-        const plans = propose(program, options).map(({ session, at }) =>
+        const plans = proposePlans(program, options).map(({ session, at }) =>
           buildPlannedSession({ sessionId: session.id, at: at.toISOString() }),
         );
-        expect(propose(program, { ...options, plans })).toEqual([]);
+        expect(proposePlans(program, { ...options, plans })).toEqual([]);
       });
       fc.assert(property, parameters);
     });
@@ -162,22 +160,22 @@ describeInTimeZones(() => {
 
 test('a completed session is not planned', () => {
   const logs = [buildWorkoutLog({ sessionId: 'one' })];
-  expect(summarize(propose(short, { logs }))).toEqual(['01-15 two', '01-18 three']);
+  expect(summarize(proposePlans(short, { logs }))).toEqual(['01-15 two', '01-18 three']);
 });
 
 test('a session that is already planned is not planned twice', () => {
   const plans = [buildPlan('two', '2027-01-16T08:00')];
-  expect(summarize(propose(short, { plans }))).toEqual(['01-15 one', '01-18 three']);
+  expect(summarize(proposePlans(short, { plans }))).toEqual(['01-15 one', '01-18 three']);
 });
 
 test('no session is placed before an earlier one that is already planned', () => {
   const plans = [buildPlan('one', '2027-01-19T08:00')];
-  expect(summarize(propose(short, { plans }))).toEqual(['01-22 two', '01-25 three']);
+  expect(summarize(proposePlans(short, { plans }))).toEqual(['01-22 two', '01-25 three']);
 });
 
 test('a missed plan is moved instead of duplicated', () => {
   const plans = [buildPlan('one', '2027-01-04T08:00', { id: 'missed' })];
-  expect(propose(short, { plans })[0]).toMatchObject({
+  expect(proposePlans(short, { plans })[0]).toMatchObject({
     session: { id: 'one' },
     missedPlanId: 'missed',
   });
@@ -185,5 +183,5 @@ test('a missed plan is moved instead of duplicated', () => {
 
 test('a plan done before she started over does not hide its session', () => {
   const plans = [buildPlan('one', '2026-06-01T08:00', { status: 'done' })];
-  expect(summarize(propose(short, { plans }))[0]).toBe('01-15 one');
+  expect(summarize(proposePlans(short, { plans }))[0]).toBe('01-15 one');
 });

@@ -13,7 +13,10 @@ test('a slow refresh does not undo a trial that started meanwhile', async () => 
   const staleReply = new Promise<{ body: unknown }>((resolve) => {
     sendStaleReply = () => resolve({ body: buildEntitlement({ status: 'none' }) });
   });
-  phone.server.addRoute('GET /billing/entitlement', () => staleReply);
+  const { state } = phone.server;
+  phone.server.addRoute('GET /billing/entitlement', () =>
+    state.entitlement.status === 'none' ? staleReply : { body: state.entitlement },
+  );
   launchApp(phone, 'subscribe');
   await pressButton('Start my free trial');
   await screen.findByText('Your free trial has started.');

@@ -8,7 +8,7 @@ import { useIsForeground } from './useConnectivity';
 import { useDocumentQuery } from './useDocuments';
 import { usePlanningContext } from './usePlans';
 
-/** Mounted once: keeps reminders and calendar events in step with plans, and opens tapped reminders. */
+/** Mounted once: reconciles reminders and calendar events with plans, and opens tapped reminders. */
 export function usePlanScheduling(): void {
   const { reminders } = useServices();
   const navigation = useNavigation();

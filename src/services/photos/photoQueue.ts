@@ -78,7 +78,7 @@ export function erasePhotoFiles({ photoFiles }: PhotoServices, userId: string): 
   return photoFiles.removeAll(userId);
 }
 
-/** Reads the queue afresh, as the user can change it during a request. False when it is empty. */
+/** Rereads the queue, as the user can change it during a request. False when it is empty. */
 async function sendNextChange(services: PhotoServices, account: Account): Promise<boolean> {
   const { failureCounts } = getQueueState(account);
   const getFailureCount = (photoId: string) => failureCounts.get(photoId) ?? 0;

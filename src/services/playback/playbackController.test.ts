@@ -47,7 +47,7 @@ async function startPlayback({ logId = 'first-log', isExternal = false } = {}) {
     };
   });
 
-  function advance(durationSec: number, state?: 'buffering') {
+  function advancePlayback(durationSec: number, state?: 'buffering') {
     nowMs += durationSec * 1000;
     if (!video.isPaused && !state) video.positionSec += durationSec;
     const playState = video.isPaused ? 'paused' : 'playing';
@@ -56,16 +56,16 @@ async function startPlayback({ logId = 'first-log', isExternal = false } = {}) {
   }
 
   const report = (status: OutputStatus) => reportStatus(status);
-  return { controller, video, advance, report };
+  return { controller, video, advancePlayback, report };
 }
 
 describe('interruptions', () => {
   it('leaves 900 s remaining after 300 s of playing and 600 s in the background', async () => {
-    const { controller, advance } = await startPlayback();
-    advance(300);
+    const { controller, advancePlayback } = await startPlayback();
+    advancePlayback(300);
 
     controller.setForeground(false);
-    advance(600);
+    advancePlayback(600);
     controller.setForeground(true);
 
     const { progress } = controller.getState();
@@ -73,22 +73,22 @@ describe('interruptions', () => {
   });
 
   it('follows an output that a call has paused', async () => {
-    const { controller, video, advance } = await startPlayback();
-    advance(30);
+    const { controller, video, advancePlayback } = await startPlayback();
+    advancePlayback(30);
 
     video.isPaused = true;
-    advance(1);
+    advancePlayback(1);
 
     expect(controller.getState().isPaused).toBe(true);
   });
 
   it('ends a killed run and its continuation as one log', async () => {
-    (await startPlayback()).advance(300);
+    (await startPlayback()).advancePlayback(300);
     await waitFor(async () => expect(await account.documents.list(RESUME_STATES)).toHaveLength(1));
 
-    const { controller, video, advance } = await startPlayback({ logId: 'second-log' });
+    const { controller, video, advancePlayback } = await startPlayback({ logId: 'second-log' });
     expect(video.positionSec).toBe(290);
-    advance(100);
+    advancePlayback(100);
     await controller.close();
 
     expect(await listLogs()).toMatchObject([{ id: 'first-log', activeSec: 400 }]);
@@ -97,7 +97,7 @@ describe('interruptions', () => {
 
 describe('logs', () => {
   it('stores the log as soon as Session Complete opens', async () => {
-    (await startPlayback()).advance(1080);
+    (await startPlayback()).advancePlayback(1080);
 
     await waitFor(async () =>
       expect(await listLogs()).toMatchObject([{ activeSec: 1080, isCompleted: true }]),
@@ -106,8 +106,8 @@ describe('logs', () => {
 
   it('gives two logs for a session played twice', async () => {
     for (const logId of ['first-log', 'second-log']) {
-      const { controller, advance } = await startPlayback({ logId });
-      advance(60);
+      const { controller, advancePlayback } = await startPlayback({ logId });
+      advancePlayback(60);
       await controller.close();
     }
 
@@ -115,8 +115,8 @@ describe('logs', () => {
   });
 
   it('keeps the resume state when the log cannot be saved', async () => {
-    const { controller, advance } = await startPlayback();
-    advance(300);
+    const { controller, advancePlayback } = await startPlayback();
+    advancePlayback(300);
     jest.spyOn(account.records, 'save').mockRejectedValue(new Error('disk full'));
 
     await expect(controller.close()).rejects.toThrow('disk full');
@@ -127,11 +127,11 @@ describe('logs', () => {
 
 describe('a television', () => {
   it('goes on counting while the phone is locked', async () => {
-    const { controller, advance } = await startPlayback({ isExternal: true });
-    advance(300);
+    const { controller, advancePlayback } = await startPlayback({ isExternal: true });
+    advancePlayback(300);
 
     controller.setForeground(false);
-    advance(800);
+    advancePlayback(800);
 
     expect(controller.getState()).toMatchObject({
       prompt: 'summary',
@@ -140,8 +140,8 @@ describe('a television', () => {
   });
 
   it('is loaded again by Play after it was stopped', async () => {
-    const { controller, advance, report } = await startPlayback({ isExternal: true });
-    advance(300);
+    const { controller, advancePlayback, report } = await startPlayback({ isExternal: true });
+    advancePlayback(300);
     report({ state: 'stopped' });
 
     controller.play();
@@ -164,9 +164,9 @@ describe('failures', () => {
   });
 
   it('reloads a video that has buffered for more than 30 s', async () => {
-    const { controller, advance } = await startPlayback();
+    const { controller, advancePlayback } = await startPlayback();
 
-    advance(31, 'buffering');
+    advancePlayback(31, 'buffering');
 
     expect(controller.getState().status).toBe('reconnecting');
   });
