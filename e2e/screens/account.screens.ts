@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { addCalendarDays, toCalendarDate } from '../../src/domain/calendarDates';
 import {
@@ -9,13 +9,8 @@ import {
   signIn,
   withDevPanel,
 } from '../support/app';
-import { inspectScreen } from '../support/inspectScreen';
+import { inspectScreen, inspectText } from '../support/inspectScreen';
 import { callApi, createEmail, createMember, getDemoMember, PASSWORD } from '../support/members';
-
-async function inspectText(page: Page, text: string | RegExp, name: string) {
-  await expect(getVisibleText(page, text)).toBeVisible();
-  await inspectScreen(page, name);
-}
 
 test('welcome, sign-up and the first Paywall', async ({ page }) => {
   await page.goto('/');

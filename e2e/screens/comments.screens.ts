@@ -1,14 +1,9 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { fillField, getVisibleText, pressButton, setOffline, signIn } from '../support/app';
+import { fillField, pressButton, setOffline, signIn } from '../support/app';
 import { findThread, openCommentMenu, postComment } from '../support/comments';
-import { inspectScreen } from '../support/inspectScreen';
+import { inspectText } from '../support/inspectScreen';
 import { createMember, getDemoMember } from '../support/members';
-
-async function inspectText(page: Page, text: string | RegExp, name: string) {
-  await expect(getVisibleText(page, text)).toBeVisible();
-  await inspectScreen(page, name);
-}
 
 test('a thread, its composer and blocking', async ({ page }) => {
   const { path } = await findThread('Legs and glutes');

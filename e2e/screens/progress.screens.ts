@@ -6,7 +6,7 @@ import { subDays } from 'date-fns/subDays';
 import { toCalendarDate } from '../../src/domain/calendarDates';
 import { buildMeasurement, buildWorkoutLog } from '../../test/builders';
 import { setOffline, signIn } from '../support/app';
-import { inspectScreen } from '../support/inspectScreen';
+import { inspectScreen, inspectText } from '../support/inspectScreen';
 import { createMember, getCatalogue, syncRecords } from '../support/members';
 import { getIllustrationPath, pickPhoto, uploadPhoto } from '../support/progress';
 
@@ -17,26 +17,21 @@ const getPastDate = (daysAgo: number) => toCalendarDate(subDays(new Date(), days
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).first().click();
 
-async function inspectState(page: Page, name: string, visibleText: string | RegExp) {
-  await expect(page.getByText(visibleText).filter({ visible: true }).first()).toBeVisible();
-  await inspectScreen(page, `progress-${name}`);
-}
-
 test('visitor and empty states', async ({ page, context }) => {
   await page.goto('/progress');
-  await inspectState(page, 'visitor', 'See how far you’ve come');
+  await inspectText(page, 'See how far you’ve come', 'progress-visitor');
   await signIn(page, await createMember(), '/progress');
-  await inspectState(page, 'stats-empty', 'Your first session starts here');
+  await inspectText(page, 'Your first session starts here', 'progress-stats-empty');
   await page.getByRole('tab', { name: 'Measurements' }).click();
-  await inspectState(page, 'measurements-empty', 'No measurements yet');
+  await inspectText(page, 'No measurements yet', 'progress-measurements-empty');
   await page.getByRole('tab', { name: 'Photos' }).click();
-  await inspectState(page, 'photos-empty', 'No photos yet');
+  await inspectText(page, 'No photos yet', 'progress-photos-empty');
 
   await context.grantPermissions([]);
   await pressButton(page, 'Add my first photo');
-  await inspectState(page, 'photo-source', 'Choose from library');
+  await inspectText(page, 'Choose from library', 'progress-photo-source');
   await pressButton(page, 'Take a photo');
-  await inspectState(page, 'camera-denied', 'Allow camera access');
+  await inspectText(page, 'Allow camera access', 'progress-camera-denied');
 });
 
 test('statistics and measurements', async ({ page }) => {
@@ -63,22 +58,22 @@ test('statistics and measurements', async ({ page }) => {
   await syncRecords(member, { workoutLogs, measurements });
 
   await signIn(page, member, '/progress');
-  await inspectState(page, 'stats', 'By activity');
+  await inspectText(page, 'By activity', 'progress-stats');
   await page.getByRole('button', { name: /Yesterday/ }).scrollIntoViewIfNeeded();
-  await inspectState(page, 'history', 'History');
+  await inspectText(page, 'History', 'progress-history');
 
   await page.getByRole('tab', { name: 'Measurements' }).click();
-  await inspectState(page, 'measurements', /^−4 cm since/);
+  await inspectText(page, /^−4 cm since/, 'progress-measurements');
   await page.getByRole('radio', { name: 'Hips' }).click();
-  await inspectState(page, 'trend-single', /^First entry/);
+  await inspectText(page, /^First entry/, 'progress-trend-single');
 
   await pressButton(page, /Hips 98 cm$/);
   await page.getByRole('textbox', { name: 'Weight' }).fill('650');
   await pressButton(page, 'Save');
-  await inspectState(page, 'measurement-form', 'Enter a value between 20 and 300 kg.');
+  await inspectText(page, 'Enter a value between 20 and 300 kg.', 'progress-measurement-form');
   await page.getByRole('textbox', { name: 'Weight' }).fill('65');
   await pressButton(page, 'Save');
-  await inspectState(page, 'weight-offer', 'Use 65 kg for calories?');
+  await inspectText(page, 'Use 65 kg for calories?', 'progress-weight-offer');
 });
 
 test('photos', async ({ page }) => {
@@ -90,13 +85,13 @@ test('photos', async ({ page }) => {
   await uploadPhoto(member, getPastDate(7), 'back', 'yoga-tree');
 
   await signIn(page, member, '/progress?tab=photos');
-  await inspectState(page, 'photos', 'Only you can see your photos.');
+  await inspectText(page, 'Only you can see your photos.', 'progress-photos');
   await pressButton(page, /^Front photo/);
-  await inspectState(page, 'photo', '1 of 5');
+  await inspectText(page, '1 of 5', 'progress-photo');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Compare');
-  await inspectState(page, 'comparison', 'Side by side');
+  await inspectText(page, 'Side by side', 'progress-comparison');
   await page.getByRole('radio', { name: 'Slider' }).click();
   await expect(page.getByRole('slider')).toBeVisible();
   await inspectScreen(page, 'progress-comparison-slider');
@@ -104,7 +99,7 @@ test('photos', async ({ page }) => {
 
   await setOffline(page, true);
   await pickPhoto(page, getIllustrationPath('yoga-warrior-two'));
-  await inspectState(page, 'photo-form', 'Save photo');
+  await inspectText(page, 'Save photo', 'progress-photo-form');
   await pressButton(page, 'Save photo');
-  await inspectState(page, 'photos-offline', /^Waiting$/);
+  await inspectText(page, /^Waiting$/, 'progress-photos-offline');
 });

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '@playwright/test';
 
-import type { SyncRequest } from '../../src/domain/models';
+import type { Catalogue, SyncRequest } from '../../src/domain/models';
 import { buildWorkoutLog } from '../../test/builders';
 import { setOffline, signIn } from '../support/app';
 import { API_URL } from '../support/environment';
-import { inspectScreen } from '../support/inspectScreen';
+import { inspectScreen, inspectText } from '../support/inspectScreen';
 import { createMember, findSession, getDemoMember, syncRecords } from '../support/members';
 import { chooseFilter } from '../support/search';
 
@@ -122,4 +122,20 @@ test('a change that the server rejects', async ({ page }) => {
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByText(/^Loads: /)).toBeVisible();
   await inspectScreen(page, 'sync-issues');
+});
+
+test('a withdrawn session', async ({ page }) => {
+  const [member, session] = await Promise.all([createMember(), findSession('Legs and glutes')]);
+  // Other tests share the catalogue, so the session is withdrawn in this page's copy only.
+  await page.route(`${API_URL}/catalogue`, async (route) => {
+    const response = await route.fetch();
+    const catalogue: Catalogue = await response.json();
+    const sessions = catalogue.sessions.map((item) => ({
+      ...item,
+      published: item.id !== session.id,
+    }));
+    await route.fulfill({ response, json: { ...catalogue, sessions } });
+  });
+  await signIn(page, member, `/sessions/${session.id}`);
+  await inspectText(page, 'This session is no longer available', 'session-withdrawn');
 });

@@ -1,20 +1,50 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { getVisibleText } from './app';
+
+const MIN_TARGET_SIZE = 44;
+const TARGET_SELECTOR =
+  'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=slider], [role=switch], [role=tab]';
+
 const PHONE_SIZES = [
   { width: 320, height: 568 },
   { width: 430, height: 932 },
   { width: 390, height: 844 },
 ];
 
-/** Saves the screen at each phone size when SCREENSHOT_DIRECTORY is set; otherwise runs axe on it. */
+/** Saves the screen at each phone size when SCREENSHOT_DIRECTORY is set; otherwise audits it. */
 export async function inspectScreen(page: Page, name: string): Promise<void> {
   const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
   if (outputDirectory) await captureScreenshots(page, `${outputDirectory}/${name}`);
-  else await checkAccessibility(page, name);
+  else {
+    await checkAxeRules(page, name);
+    await checkTargetSizes(page, name);
+  }
 }
 
-async function checkAccessibility(page: Page, name: string) {
+/** Waits until `text` is visible, then calls `inspectScreen`. */
+export async function inspectText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await inspectScreen(page, name);
+}
+
+async function checkTargetSizes(page: Page, name: string) {
+  const smallTargets = await page.locator(TARGET_SELECTOR).evaluateAll(
+    (targets: HTMLElement[], minSize) =>
+      targets
+        .filter((target) => target.checkVisibility() && !target.closest('[aria-hidden=true]'))
+        .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < minSize)
+        .map(
+          (target) =>
+            `${target.ariaLabel ?? target.textContent}: ${target.offsetWidth}x${target.offsetHeight}`,
+        ),
+    MIN_TARGET_SIZE,
+  );
+  expect.soft(smallTargets, `targets under ${MIN_TARGET_SIZE} points on "${name}"`).toEqual([]);
+}
+
+async function checkAxeRules(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useConnectionNotice } from '../hooks/useConnectionNotice';
+import { useLiveRegionAnnouncement } from '../hooks/useLiveRegionAnnouncement';
 import { useRestartPhotoUploads } from '../hooks/usePhotoUploads';
 import { useSyncStatus } from '../hooks/useSync';
 import { durations, radii, spacing, tints } from '../theme';
@@ -27,6 +28,8 @@ export function ConnectionBanner() {
   const height = useSharedValue(0);
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
   const isRedundant = notice?.kind === 'rejected' && route.name === 'SyncIssues';
+
+  useLiveRegionAnnouncement(notice?.message);
 
   function handleRetry() {
     restartSync();

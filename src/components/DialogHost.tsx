@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useVisibleDialog, type Dialog } from '../context/DialogContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -24,6 +25,7 @@ export function DialogHost() {
 
 function DialogView({ dialog }: { dialog: Dialog }) {
   const { title, message, icon = 'help', tone, choices, cancelLabel = 'Cancel', close } = dialog;
+  const insets = useSafeAreaInsets();
   useAnnouncement(title);
 
   useEffect(() => {
@@ -40,7 +42,7 @@ function DialogView({ dialog }: { dialog: Dialog }) {
       aria-modal
       aria-label={title}
       onAccessibilityEscape={() => close(null)}
-      style={styles.scrim}
+      style={[styles.scrim, { paddingVertical: Math.max(insets.top, insets.bottom, spacing.lg) }]}
     >
       <Pressable
         accessible={false}
@@ -80,13 +82,13 @@ const styles = StyleSheet.create({
     zIndex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
     backgroundColor: colors.scrim,
   },
   dialog: {
     width: '100%',
     maxWidth: 340,
-    maxHeight: '92%',
+    maxHeight: '100%',
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.borderStrong,

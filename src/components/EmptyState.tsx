@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   image: { borderRadius: radii.pill, marginBottom: spacing.sm },
   message: { maxWidth: 280 },
-  action: { minWidth: 190, marginTop: spacing.sm },
+  action: { minWidth: 190, paddingHorizontal: spacing.xl, marginTop: spacing.sm },
 });

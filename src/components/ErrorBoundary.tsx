@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  // An error before the first screen would otherwise leave the splash screen over the message.
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   render() {

@@ -5,6 +5,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { gradients, spacing } from '../theme';
 import { AppText } from './AppText';
 
+const FADE_HEIGHT = 48;
+const [CLEAR, SCRIM_TOP, SCRIM_BOTTOM] = gradients.imageScrim;
+
 interface ImageCaptionProps {
   overline?: string;
   title: string;
@@ -17,11 +20,10 @@ interface ImageCaptionProps {
 export function ImageCaption({ overline, title, detail, children, style }: ImageCaptionProps) {
   return (
     <View style={[styles.caption, style]}>
-      <LinearGradient
-        colors={gradients.imageScrim}
-        locations={[0, 0.4, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      <View style={StyleSheet.absoluteFill}>
+        <LinearGradient colors={[CLEAR, SCRIM_TOP]} style={styles.fade} />
+        <LinearGradient colors={[SCRIM_TOP, SCRIM_BOTTOM]} style={styles.scrim} />
+      </View>
       {overline ? (
         <AppText variant="overline" color="accent">
           {overline}
@@ -37,5 +39,7 @@ export function ImageCaption({ overline, title, detail, children, style }: Image
 }
 
 const styles = StyleSheet.create({
-  caption: { gap: spacing.xxs, padding: spacing.md, paddingTop: 2 * spacing.xl },
+  caption: { gap: spacing.xxs, padding: spacing.md, paddingTop: FADE_HEIGHT },
+  fade: { height: FADE_HEIGHT },
+  scrim: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AUDIENCE_LABELS } from '../domain/labels';
 import { describeProgram, type ProgramSummary } from '../domain/programSummary';
 import { useHasAccess } from '../hooks/useEntitlement';
+import { useSafetyPeriod } from '../hooks/useSafety';
 import { colors, radii, spacing } from '../theme';
 import { Badge } from './Badge';
 import { ImageCaption } from './ImageCaption';
@@ -26,13 +27,16 @@ interface ProgramCardProps {
 export function ProgramCard({
   summary,
   overline,
-  tag = AUDIENCE_LABELS[summary.program.audience],
+  tag: customTag,
   onPress,
   style,
 }: ProgramCardProps) {
   const navigation = useNavigation();
   const hasAccess = useHasAccess();
   const { program, state, progress } = summary;
+  // After a loss, no card calls her a mother.
+  const isAudienceHidden = useSafetyPeriod() === 'gentle' && program.audience === 'mothers';
+  const tag = customTag ?? (isAudienceHidden ? undefined : AUDIENCE_LABELS[program.audience]);
   const description = describeProgram(summary);
   const labelParts = [program.title, overline, tag, description, !hasAccess && 'Locked'];
   const openProgram = () => navigation.navigate('ProgramDetail', { programId: program.id });
@@ -45,7 +49,7 @@ export function ProgramCard({
     >
       <Thumbnail url={program.thumbUrl} style={styles.card}>
         <View style={styles.badges}>
-          <Badge tone="overlay" label={tag} />
+          {tag ? <Badge tone="overlay" label={tag} /> : null}
           {!hasAccess && <Badge tone="overlay" icon="lock-closed" label="Locked" />}
           {hasAccess && state === 'completed' && (
             <Badge tone="overlay" icon="checkmark-circle" label="Completed" />

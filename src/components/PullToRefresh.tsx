@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../theme';
 
 interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
   /** The spinner shows until the promise settles. The caller's query reports any failure. */
   onRefresh: () => Promise<unknown>;
+  /** Moves the spinner below the status bar, for a list that starts under it. */
+  isFullBleed?: boolean;
 }
 
-export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps) {
+export function PullToRefresh({ onRefresh, isFullBleed, ...controlProps }: PullToRefreshProps) {
+  const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {
@@ -22,6 +26,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={isFullBleed ? insets.top : undefined}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surface}

@@ -3,7 +3,8 @@ import { createContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, gradients } from '../theme';
+import { useBottomInset } from '../hooks/useBottomClearance';
+import { colors, gradients, spacing } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 
 /** Tells a ScreenHeader over an image that the image has scrolled away. */
@@ -29,6 +30,8 @@ export function Screen({
   isHeaderOpaque = false,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  // The keyboard covers the home indicator, so the padding that clears it goes behind the keyboard.
+  const keyboardOffset = spacing.md - useBottomInset();
   return (
     <LinearGradient
       colors={gradients.background}
@@ -37,7 +40,11 @@ export function Screen({
       style={styles.fill}
     >
       {/* Edge-to-edge Android does not resize the window, so both platforms need padding. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={styles.fill}
+      >
         <View
           style={[
             { paddingTop: insets.top },

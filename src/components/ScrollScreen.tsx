@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useHeroScroll } from '../hooks/useHeroScroll';
 import { spacing } from '../theme';
 import { Screen, type ScreenProps } from './Screen';
@@ -18,7 +19,7 @@ interface ScrollScreenProps extends Omit<ScreenProps, 'isFullBleed' | 'isHeaderO
   hero?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export function ScrollScreen({
@@ -28,8 +29,11 @@ export function ScrollScreen({
   hero,
   refreshControl,
   contentStyle,
-  scrollRef,
+  scrollRef: outerScrollRef,
 }: ScrollScreenProps) {
+  const innerScrollRef = useRef<ScrollView>(null);
+  const scrollRef = outerScrollRef ?? innerScrollRef;
+  useFocusedInputScroll(scrollRef);
   const bottomClearance = useBottomClearance();
   const { isPastHero, scrollProps } = useHeroScroll();
   return (

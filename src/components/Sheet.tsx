@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useReducer, useRef, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View, type ScrollView as NativeScrollView } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useVisibleDialog } from '../context/DialogContext';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useMountOrder } from '../hooks/useMountOrder';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -55,6 +56,8 @@ function MountedSheet({
   const { isOldest } = useMountOrder(sheetRegistry);
   const isMotionReduced = useReducedMotion();
   const dialog = useVisibleDialog();
+  const scrollRef = useRef<NativeScrollView>(null);
+  useFocusedInputScroll(scrollRef);
 
   useEffect(() => {
     if (isVisible && isOldest && !isPresented) sheetRef.current?.show();
@@ -121,7 +124,11 @@ function MountedSheet({
             onAccessibilityEscape={handleCloseRequest}
             style={[styles.body, { paddingTop: extraPadding }]}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {title ? (
                 <View style={styles.titles}>
                   <AppText variant="heading" role="heading">

@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
+import { Image, type ImageContentPosition } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useMediaUrl } from '../hooks/useMediaUrl';
-import { colors, durations, gradients, radii } from '../theme';
+import { colors, durations, radii } from '../theme';
 import { illustrations, type IllustrationName } from '../theme/illustrations';
 import { Icon } from './Icon';
 
@@ -16,8 +15,8 @@ export interface ImageSourceProps {
 }
 
 interface ThumbnailProps extends ImageSourceProps {
-  /** Darkens the lower part, for text on the image. */
-  hasScrim?: boolean;
+  /** The part of the image that a crop keeps; its centre by default. */
+  contentPosition?: ImageContentPosition;
   isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -26,7 +25,7 @@ interface ThumbnailProps extends ImageSourceProps {
 export function Thumbnail({
   url,
   illustration,
-  hasScrim,
+  contentPosition,
   isDimmed,
   style,
   children,
@@ -46,6 +45,7 @@ export function Thumbnail({
         placeholderContentFit="cover"
         recyclingKey={url}
         contentFit="cover"
+        contentPosition={contentPosition}
         cachePolicy="memory-disk"
         transition={durations.fast}
         accessibilityLabel=""
@@ -53,13 +53,7 @@ export function Thumbnail({
         style={StyleSheet.absoluteFill}
       />
       {isDimmed && <View style={styles.dimmer} />}
-      {hasScrim && (
-        <LinearGradient
-          colors={gradients.imageScrim}
-          locations={[0.3, 0.68, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+
       {children}
     </View>
   );

@@ -47,7 +47,9 @@ export type Tone = keyof typeof tints;
 export const gradients = {
   background: [colors.background, colors.sheet, colors.backgroundDeep],
   heroCard: ['rgba(0, 201, 124, 0.2)', 'rgba(0, 201, 124, 0.05)'],
-  imageScrim: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.72)', 'rgba(10, 15, 26, 0.96)'],
+  /** At the second stop, accent text keeps a contrast of 5 over a white picture. */
+  imageScrim: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.82)', 'rgba(10, 15, 26, 0.96)'],
+  statusBarScrim: ['rgba(10, 15, 26, 0.7)', 'rgba(10, 15, 26, 0)'],
   heroFade: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.88)', colors.background],
   heroEdge: [colors.background, 'rgba(10, 15, 26, 0)'],
   tabBarFade: ['rgba(2, 6, 23, 0)', 'rgba(2, 6, 23, 0.94)', colors.backgroundDeep],

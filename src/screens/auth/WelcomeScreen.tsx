@@ -5,21 +5,23 @@ import { Button } from '../../components/Button';
 import { HeroImage } from '../../components/HeroImage';
 import { Logo } from '../../components/Logo';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useBottomInset } from '../../hooks/useBottomClearance';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
 // The height that the text and the three actions need below the picture.
-const CONTENT_HEIGHT = 362;
+const CONTENT_HEIGHT = 346;
 const MIN_HERO_RATIO = 0.36;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { height, width } = useWindowDimensions();
+  const contentHeight = CONTENT_HEIGHT + useBottomInset();
   return (
     <ScrollScreen
       hero={
         <HeroImage
           illustration="motherAndBaby"
-          heightRatio={Math.max(MIN_HERO_RATIO, 1 - CONTENT_HEIGHT / height)}
+          heightRatio={Math.max(MIN_HERO_RATIO, 1 - contentHeight / height)}
         >
           <Logo />
         </HeroImage>

@@ -55,7 +55,12 @@ export function Composer(options: ComposerOptions) {
           style={[styles.input, isFocused && styles.focused, Boolean(form.error) && styles.invalid]}
         />
         {form.isPosting ? (
-          <ActivityIndicator aria-label="Posting" color={colors.accent} style={styles.spinner} />
+          <ActivityIndicator
+            accessible
+            aria-label="Posting"
+            color={colors.accent}
+            style={styles.spinner}
+          />
         ) : (
           <IconButton
             icon="arrow-up"

@@ -60,7 +60,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         />
       }
       hero={
-        <HeroImage illustration="warrior" heightRatio={height < COMPACT_HEIGHT ? 0.17 : 0.34}>
+        <HeroImage illustration="warrior" heightRatio={height < COMPACT_HEIGHT ? 0.2 : 0.34}>
           <AppText variant="title" role="heading">
             {getTitle()}
           </AppText>

@@ -4,6 +4,7 @@ import { Keyboard, SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { PlanSessionSheet } from '../../components/PlanSessionSheet';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SessionRow } from '../../components/SessionRow';
@@ -13,6 +14,7 @@ import type { SessionChoices } from '../../domain/planChoices';
 import { MAX_QUERY_LENGTH } from '../../domain/search';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePlanEntriesQuery } from '../../hooks/usePlans';
+import { useRefreshAll } from '../../hooks/useRefreshAll';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { PendingState } from './PendingState';
@@ -30,6 +32,7 @@ export function ChooseSessionScreen({ navigation, route }: StackScreenProps<'Cho
   const sections = useSessionChoices(query);
   const { error, refetch } = usePlanEntriesQuery();
   const paddingBottom = useBottomClearance();
+  const refreshAll = useRefreshAll();
 
   function selectSession(session: Session, programId: string | undefined) {
     Keyboard.dismiss();
@@ -60,6 +63,7 @@ export function ChooseSessionScreen({ navigation, route }: StackScreenProps<'Cho
           stickySectionHeadersEnabled={false}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          refreshControl={<PullToRefresh onRefresh={refreshAll} />}
           contentContainerStyle={[styles.list, { paddingBottom }]}
           renderSectionHeader={({ section }) => (
             <View style={styles.heading}>

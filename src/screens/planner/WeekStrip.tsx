@@ -15,6 +15,7 @@ import { formatDayAndDate, formatShortWeekday } from '../../domain/dateFormats';
 import { formatWeekRange } from '../../domain/planMessages';
 import type { PlanEntry, PlanStatus } from '../../domain/plans';
 import { formatCount } from '../../domain/text';
+import { useLiveRegionAnnouncement } from '../../hooks/useLiveRegionAnnouncement';
 import { useNow } from '../../hooks/useNow';
 import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 
@@ -44,6 +45,8 @@ export function WeekStrip({
 }: WeekStripProps) {
   const now = useNow();
   const today = toCalendarDate(now);
+  const weekRange = formatWeekRange(weekStart, now);
+  useLiveRegionAnnouncement(weekRange);
   // On a narrow phone the days extend into the gutter, so that each stays a full touch target.
   const spareWidth = useWindowDimensions().width - DAYS_PER_WEEK * sizes.touchTarget;
   const paddingHorizontal = Math.min(spacing.gutter - DAY_INSET, spareWidth / 2);
@@ -73,7 +76,7 @@ export function WeekStrip({
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.range}
           >
-            {formatWeekRange(weekStart, now)}
+            {weekRange}
           </AppText>
           {!entriesByDate.has(today) && (
             <Button

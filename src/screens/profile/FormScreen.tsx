@@ -1,5 +1,5 @@
 import { FormikProvider, type FormikContextType } from 'formik';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -10,7 +10,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 interface FormScreenProps<Values> {
   title: string;
   form: FormikContextType<Values>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 

@@ -105,7 +105,7 @@ export function ProgramSessionList({
       initialNumToRender={6}
       windowSize={5}
       showsVerticalScrollIndicator={false}
-      refreshControl={<PullToRefresh onRefresh={refreshAll} />}
+      refreshControl={<PullToRefresh isFullBleed onRefresh={refreshAll} />}
       contentContainerStyle={styles.list}
     />
   );

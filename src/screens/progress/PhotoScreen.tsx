@@ -10,6 +10,7 @@ import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { formatLongDate } from '../../domain/dateFormats';
 import { describePhoto, POSE_LABELS, type GalleryPhoto } from '../../domain/photos';
+import { useLiveRegionAnnouncement } from '../../hooks/useLiveRegionAnnouncement';
 import { useDeletePhotoMutation, useGalleryPhotos } from '../../hooks/usePhotos';
 import type { StackScreenProps } from '../../navigation/types';
 import { radii, spacing } from '../../theme';
@@ -24,6 +25,7 @@ export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>) {
   const photos = useGalleryPhotos() ?? [];
   const index = photos.findIndex(({ id }) => id === photoId);
   const photo = photos[index];
+  useLiveRegionAnnouncement(photo && describePhoto(photo));
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({

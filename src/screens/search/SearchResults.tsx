@@ -11,6 +11,7 @@ import { UnlockCard } from '../../components/UnlockCard';
 import type { Session } from '../../domain/models';
 import { hasActiveFilters, type SearchFilters } from '../../domain/search';
 import { formatCount } from '../../domain/text';
+import { useLiveRegionAnnouncement } from '../../hooks/useLiveRegionAnnouncement';
 import { sizes, spacing } from '../../theme';
 
 interface SearchResultsProps {
@@ -34,6 +35,9 @@ export const SearchResults = memo(function SearchResults({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filters]);
 
+  const countText = formatCount(sessions.length, 'session');
+  useLiveRegionAnnouncement(countText);
+
   const hasQuery = query.trim() !== '';
   const isNarrowed = hasQuery || hasActiveFilters(filters);
 
@@ -42,7 +46,7 @@ export const SearchResults = memo(function SearchResults({
       <UnlockCard style={styles.unlockCard} />
       <View style={styles.summary}>
         <AppText variant="caption" aria-live="polite">
-          {formatCount(sessions.length, 'session')}
+          {countText}
         </AppText>
         {isNarrowed && (
           <Button variant="text" size="small" label="Clear filters" onPress={onClear} />

@@ -121,7 +121,7 @@ function SessionDetail({ session, programId, commentCount }: SessionDetailProps)
       footer={
         <SessionActions session={session} programId={programId} commentCount={commentCount} />
       }
-      refreshControl={<PullToRefresh onRefresh={refreshAll} />}
+      refreshControl={<PullToRefresh isFullBleed onRefresh={refreshAll} />}
     >
       <StatRow stats={stats} />
       {account && <ResumeCard session={session} />}

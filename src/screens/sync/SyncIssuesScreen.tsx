@@ -2,9 +2,11 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useRefreshAll } from '../../hooks/useRefreshAll';
 import { useSyncStatus } from '../../hooks/useSync';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -13,6 +15,7 @@ import { RejectionCard } from './RejectionCard';
 export function SyncIssuesScreen({ navigation }: StackScreenProps<'SyncIssues'>) {
   const { rejections } = useSyncStatus();
   const paddingBottom = useBottomClearance();
+  const refreshAll = useRefreshAll();
   return (
     <Screen header={<ScreenHeader title="Changes to review" />}>
       <FlatList
@@ -35,6 +38,7 @@ export function SyncIssuesScreen({ navigation }: StackScreenProps<'SyncIssues'>)
             action={{ label: 'Done', onPress: navigation.goBack }}
           />
         }
+        refreshControl={<PullToRefresh onRefresh={refreshAll} />}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       />
     </Screen>

@@ -5,6 +5,11 @@ import { Keyboard, Modal, Platform, Pressable, StyleSheet, Text, View } from 're
 import { colors, radii, sizes, spacing, typography } from '../../theme';
 import type { DateTimePicker, PickerTriggerProps } from './dateTimePicker';
 
+function clampDate(date: Date, minimumDate?: Date, maximumDate?: Date): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 function Trigger({
   mode,
   label,
@@ -29,7 +34,8 @@ function Trigger({
         onValueChange: (_event, date) => onChange(date),
       });
     } else {
-      setDraft(value ?? initialValue);
+      // The wheels clamp an out-of-range value without reporting a change.
+      setDraft(clampDate(value ?? initialValue, minimumDate, maximumDate));
     }
   }
 
@@ -51,7 +57,7 @@ function Trigger({
       </Pressable>
       {draft && (
         <Modal transparent animationType="fade" onRequestClose={() => setDraft(null)}>
-          <View style={styles.scrim}>
+          <View onAccessibilityEscape={() => setDraft(null)} style={styles.scrim}>
             <Pressable
               role="button"
               aria-label="Cancel"
@@ -59,7 +65,7 @@ function Trigger({
               style={styles.trigger}
             />
             <View style={styles.panel}>
-              <Text role="heading" style={styles.title}>
+              <Text role="heading" maxFontSizeMultiplier={2} style={styles.title}>
                 {label}
               </Text>
               <SystemPicker
@@ -74,7 +80,9 @@ function Trigger({
                 onPress={commitDraft}
                 style={({ pressed }) => [styles.doneButton, pressed && styles.pressed]}
               >
-                <Text style={styles.doneLabel}>Done</Text>
+                <Text maxFontSizeMultiplier={2} style={styles.doneLabel}>
+                  Done
+                </Text>
               </Pressable>
             </View>
           </View>

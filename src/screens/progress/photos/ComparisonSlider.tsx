@@ -75,7 +75,8 @@ export function ComparisonSlider({ before, after }: Comparison) {
         <Animated.View style={[styles.divider, shiftStyle]}>
           <View
             accessible
-            role="slider"
+            // iOS gives role="slider" no adjustable trait.
+            accessibilityRole="adjustable"
             aria-label="Divider between the two photos"
             aria-valuemin={0}
             aria-valuemax={100}

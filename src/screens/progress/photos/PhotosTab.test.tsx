@@ -179,7 +179,7 @@ describe('the comparison', () => {
     await pressButton('Compare');
     fireEvent.press(await screen.findByRole('radio', { name: 'Slider' }));
     const nativeEvent = { actionName: 'increment' };
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 60 });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 60 });
   });
 });

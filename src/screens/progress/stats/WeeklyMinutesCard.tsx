@@ -9,18 +9,22 @@ import { formatShortDate } from '../../../domain/dateFormats';
 import { getDisplayMinutes } from '../../../domain/durations';
 import { listWeeks, type WeekTotals } from '../../../domain/statistics';
 import { formatCount } from '../../../domain/text';
+import { useLiveRegionAnnouncement } from '../../../hooks/useLiveRegionAnnouncement';
 import { useLocale } from '../../../hooks/useLocale';
 import { useNow } from '../../../hooks/useNow';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { BarChart } from '../charts/BarChart';
 import { useChartWidth } from '../charts/ChartFrame';
 
-const NARROW_CHART_WIDTH = 280;
+const MAX_WEEK_COUNT = 8;
+const VALUE_AXIS_WIDTH = 30;
 
 export function WeeklyMinutesCard({ activeWeeks }: { activeWeeks: WeekTotals[] }) {
   const now = useNow();
   const currentWeekStart = getWeekStart(now, useLocale().weekStartsOn);
-  const weekCount = useChartWidth() < NARROW_CHART_WIDTH ? 6 : 8;
+  // Each week is a full touch target.
+  const fittingWeekCount = Math.floor((useChartWidth() - VALUE_AXIS_WIDTH) / sizes.touchTarget);
+  const weekCount = Math.min(fittingWeekCount, MAX_WEEK_COUNT);
   const [pageOffset, setPageOffset] = useState(0);
   const [selectedWeekStart, setSelectedWeekStart] = useState<string | null>(null);
 
@@ -40,6 +44,7 @@ export function WeeklyMinutesCard({ activeWeeks }: { activeWeeks: WeekTotals[] }
     return { value, name, totals, description, axisLabel: formatShortDate(weekStart) };
   });
   const selectedBar = bars[selectedIndex];
+  useLiveRegionAnnouncement(selectedBar?.description);
 
   return (
     <Card style={styles.card}>
