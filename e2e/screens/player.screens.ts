@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { setOffline } from '../support/app';
-import { inspectScreen } from '../support/inspectScreen';
+import { inspectScreen, inspectText } from '../support/inspectScreen';
 import { createMember } from '../support/members';
 import {
   getButton,
@@ -100,4 +100,10 @@ test('player without chapters, and its interruptions', async ({ page }) => {
   await getButton(page, 'Close player').click();
   await expect(getButton(page, 'Continue later')).toBeVisible();
   await inspectScreen(page, 'player-leave');
+
+  await getButton(page, 'Continue later').click();
+  await inspectText(page, 'Start over', 'session-resume');
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('button', { name: /^Continue, Just breathe/ })).toBeVisible();
+  await inspectScreen(page, 'home-continue');
 });

@@ -16,6 +16,14 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   overline: 'muted',
 };
 
+const MAX_FONT_SCALE = 2;
+/** As in the system's own styles, titles grow less than body text, so that their words fit a line. */
+const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.5,
+  heading: 1.7,
+};
+
 export function AppText({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'text',
@@ -26,7 +34,7 @@ export function AppText({
 }: AppTextProps) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

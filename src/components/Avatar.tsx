@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, tints, type Tone } from '../theme';
 import { AppText } from './AppText';
 
-const NAME_TONES: Tone[] = ['pink', 'information', 'warning', 'violet'];
+const NAME_TONES: Tone[] = ['pink', 'information', 'warning', 'violet', 'error'];
 
 function getNameTone(name: string): Tone {
   const hash = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);

@@ -4,6 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { Units } from '../domain/models';
 import { WEIGHT_UNITS } from '../domain/units';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { spacing } from '../theme';
 import { FeelingPicker } from './FeelingPicker';
 import { FormTextField } from './FormTextField';
@@ -11,12 +12,13 @@ import { FormTextField } from './FormTextField';
 /** The inputs of a Formik form whose values are `LogFormValues`. */
 export function LogFields({ units }: { units: Units }) {
   const [{ value: feeling }, , { setValue: setFeeling }] = useField<number | null>('feeling');
+  const isOneRow = !useHasLargeText();
   const reworkRef = useRef<TextInput>(null);
   const noteRef = useRef<TextInput>(null);
   return (
     <View style={styles.fields}>
       <FeelingPicker value={feeling} onChange={setFeeling} />
-      <View style={styles.row}>
+      <View style={isOneRow ? styles.row : styles.fields}>
         <FormTextField
           name="loads"
           label="Loads"
@@ -25,7 +27,7 @@ export function LogFields({ units }: { units: Units }) {
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => reworkRef.current?.focus()}
-          style={styles.loads}
+          style={isOneRow && styles.loads}
         />
         <FormTextField
           ref={reworkRef}
@@ -34,7 +36,7 @@ export function LogFields({ units }: { units: Units }) {
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => noteRef.current?.focus()}
-          style={styles.rework}
+          style={isOneRow && styles.rework}
         />
       </View>
       <FormTextField

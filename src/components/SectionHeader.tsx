@@ -17,7 +17,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
         {title}
       </AppText>
       {detail ? (
-        <AppText variant="caption" align="right" style={styles.detail}>
+        <AppText variant="caption" style={styles.detail}>
           {detail}
         </AppText>
       ) : null}
@@ -27,7 +27,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   detail: { flexShrink: 1 },
 });

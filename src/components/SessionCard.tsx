@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Session } from '../domain/models';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -32,21 +33,24 @@ export function SessionCard({
   style,
   ...touchableProps
 }: SessionCardProps) {
+  const hasLargeText = useHasLargeText();
   const title = session?.title ?? 'Session';
   const content = (
     <>
-      <Thumbnail
-        url={session?.listThumbUrl}
-        illustration={session ? undefined : 'stretch'}
-        style={styles.thumbnail}
-      />
+      {!hasLargeText && (
+        <Thumbnail
+          url={session?.listThumbUrl}
+          illustration={session ? undefined : 'stretch'}
+          style={styles.thumbnail}
+        />
+      )}
       <View style={styles.text}>
         {overline ? (
           <AppText variant="overline" color="accent">
             {overline}
           </AppText>
         ) : null}
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={hasLargeText ? undefined : 2}>
           {title}
         </AppText>
         {detail ? <AppText variant="caption">{detail}</AppText> : null}

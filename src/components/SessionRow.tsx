@@ -70,7 +70,7 @@ export const SessionRow = memo(function SessionRow({
           <AppText
             variant="bodyStrong"
             color={unavailableReason ? 'muted' : 'text'}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {session.title}
           </AppText>

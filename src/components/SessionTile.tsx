@@ -39,7 +39,7 @@ export function SessionTile({ session, onPress }: SessionTileProps) {
     <View style={styles.tile}>
       <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={handlePress}>
         <SessionThumbnail session={session} availability={availability} style={styles.thumbnail} />
-        <AppText variant="control" numberOfLines={2}>
+        <AppText variant="control" numberOfLines={3}>
           {session.title}
         </AppText>
         <AppText variant="caption">{availability.unavailableReason ?? activity}</AppText>

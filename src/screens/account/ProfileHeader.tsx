@@ -21,7 +21,7 @@ export function ProfileHeader({ profile, stage, onEdit }: ProfileHeaderProps) {
     <View style={styles.header}>
       <Avatar name={profile.displayName} size={64} tone="accent" />
       <View style={styles.text}>
-        <AppText variant="heading" role="heading" numberOfLines={2}>
+        <AppText variant="heading" role="heading" numberOfLines={3}>
           {profile.displayName}
         </AppText>
         <AppText variant="caption">

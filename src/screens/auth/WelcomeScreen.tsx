@@ -14,8 +14,8 @@ const CONTENT_HEIGHT = 346;
 const MIN_HERO_RATIO = 0.36;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
-  const { height, width } = useWindowDimensions();
-  const contentHeight = CONTENT_HEIGHT + useBottomInset();
+  const { height, width, fontScale } = useWindowDimensions();
+  const contentHeight = CONTENT_HEIGHT * Math.max(fontScale, 1) + useBottomInset();
   return (
     <ScrollScreen
       hero={

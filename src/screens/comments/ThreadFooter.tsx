@@ -41,6 +41,7 @@ export function ThreadFooter({ isClosed, ...threadProps }: ThreadProps & { isClo
           size="small"
           label={entitlement.isTrialAvailable ? 'Try it free' : 'Subscribe'}
           onPress={() => navigation.navigate('Paywall')}
+          style={styles.button}
         />
       </PinnedActions>
     );
@@ -62,4 +63,5 @@ function RestoredComposer({ sessionId, comments }: ThreadProps) {
 
 const styles = StyleSheet.create({
   prompt: { flex: 1, alignSelf: 'center' },
+  button: { alignSelf: 'center' },
 });

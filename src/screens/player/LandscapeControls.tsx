@@ -44,6 +44,8 @@ export function LandscapeControls() {
     return () => clearTimeout(timer);
   }, [canFade, isTouching, visibility]);
 
+  const togglePinned = () => setVisibility(isVisible ? 'hidden' : 'pinned');
+
   const padding = {
     paddingHorizontal: Math.max(insets.left, insets.right, spacing.md),
     paddingTop: Math.max(insets.top, spacing.sm),
@@ -65,7 +67,8 @@ export function LandscapeControls() {
         role="button"
         aria-label={isVisible ? 'Hide controls' : 'Show controls'}
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => setVisibility(isVisible ? 'hidden' : 'pinned')}
+        onAccessibilityAction={togglePinned}
+        onAccessibilityTap={togglePinned}
         onPress={() => setVisibility(isVisible ? 'hidden' : 'shown')}
         style={StyleSheet.absoluteFill}
       />

@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import type { PlayerStatus } from '../../domain/playerState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsOnline } from '../../hooks/useConnectivity';
 import { useHasAccess } from '../../hooks/useEntitlement';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
-import { usePlayer, usePlayerState } from './PlayerContext';
+import { usePlayer } from './PlayerContext';
+import { useDisplayedStatus } from './useDisplayedStatus';
 
 interface Notice {
   title: string;
@@ -45,22 +45,18 @@ const NOTICES: Partial<Record<PlayerStatus, Notice>> = {
   stopped: { title: 'Stopped on the television', message: 'Press Play to go on.', icon: 'tv' },
 };
 
-const NETWORK_STATUSES: PlayerStatus[] = ['loading', 'buffering', 'reconnecting', 'failed'];
-
 /** Says, over the picture, why the video is not playing on the phone. */
 export function PlaybackNotice() {
   const navigation = useNavigation();
   const { controller, castConnection } = usePlayer();
-  const status = usePlayerState((state) => state.status);
-  const isOnline = useIsOnline();
+  const status = useDisplayedStatus();
   const hasAccess = useHasAccess();
 
   const castNotice: Notice | undefined =
     castConnection?.status === 'connected'
       ? { title: `Playing on ${castConnection.receiverName}`, icon: 'tv' }
       : undefined;
-  const isDisconnected = !isOnline && NETWORK_STATUSES.includes(status);
-  const notice = NOTICES[isDisconnected ? 'offline' : status] ?? castNotice;
+  const notice = NOTICES[status] ?? castNotice;
   useAnnouncement(notice?.icon && notice.title);
   if (!notice) return null;
 

@@ -6,10 +6,15 @@ import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { getNextPositionSec, getPreviousPositionSec, SKIP_SEC } from '../../domain/exercises';
+import type { PlayerStatus } from '../../domain/playerState';
 import { usePlayerPreferences } from '../../hooks/usePlayerPreferences';
 import { useWarningSymptomsKind } from '../../hooks/useSafety';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { useExerciseIndex, usePlayer, usePlayerState } from './PlayerContext';
+import { useDisplayedStatus } from './useDisplayedStatus';
+
+/** The video cannot play in these statuses; PlaybackNotice says why. */
+const BLOCKED_STATUSES: PlayerStatus[] = ['offline', 'failed', 'denied', 'withdrawn'];
 
 export function CloseButton() {
   const navigation = useNavigation();
@@ -55,8 +60,9 @@ export function ToolButtons() {
 export function TransportButtons({ playButtonSize }: { playButtonSize: number }) {
   const { controller, isLandscape, setTouchLocked } = usePlayer();
   const { screenOrientation } = useServices();
-  const isPaused = usePlayerState((state) => state.isPaused);
-  const hasEnded = usePlayerState(({ status }) => status === 'ended');
+  const status = useDisplayedStatus();
+  const isBlocked = BLOCKED_STATUSES.includes(status);
+  const isPaused = usePlayerState((state) => state.isPaused) || isBlocked;
   const edgeVariant = isLandscape ? 'surface' : 'plain';
 
   return (
@@ -73,7 +79,7 @@ export function TransportButtons({ playButtonSize }: { playButtonSize: number })
         label={isPaused ? 'Play' : 'Pause'}
         variant="accent"
         size={playButtonSize}
-        isDisabled={hasEnded}
+        isDisabled={isBlocked || status === 'ended'}
         onPress={isPaused ? controller.play : controller.pause}
       />
       <SkipButton direction="forward" />

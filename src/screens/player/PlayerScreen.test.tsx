@@ -99,6 +99,16 @@ describe('touch lock', () => {
     fireEvent(screen.getByRole('button', { name: 'Hold to unlock' }), 'longPress');
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
+
+  it("unlocks on VoiceOver's double tap", async () => {
+    await openPlayer();
+    await loadVideo();
+    await pressButton('Lock the screen');
+
+    fireEvent(screen.getByRole('button', { name: 'Hold to unlock' }), 'accessibilityTap');
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
 });
 
 describe('landscape', () => {
@@ -138,6 +148,16 @@ describe('problems', () => {
     act(() => isOffline.set(false));
 
     expect(await loadVideo()).toMatchObject({ currentTime: 45, playing: true });
+  });
+
+  it('disables Play while the video waits for a connection', async () => {
+    const { isOffline } = await openPlayer();
+    const player = await loadVideo();
+
+    act(() => isOffline.set(true));
+    act(() => player.update({ status: 'error' }));
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeDisabled();
   });
 
   it('offers Retry for a broken video', async () => {

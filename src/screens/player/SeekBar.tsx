@@ -42,7 +42,8 @@ export function SeekBar({ isDisabled = false }: { isDisabled?: boolean }) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label="Position"
       aria-disabled={isDisabled}
       aria-valuemin={0}

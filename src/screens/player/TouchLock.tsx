@@ -36,10 +36,13 @@ export function TouchLock() {
       style={[styles.cover, { paddingBottom: insets.bottom + sizes.touchTarget }]}
     >
       <Touchable
+        aria-label="Hold to unlock"
         delayLongPress={UNLOCK_HOLD_MS}
         onPressIn={startHold}
         onPressOut={() => holdPercent.set(0)}
         onLongPress={unlock}
+        // VoiceOver's double tap calls onAccessibilityTap, and TalkBack's the action.
+        onAccessibilityTap={unlock}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={unlock}
         style={styles.button}

@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { DateField } from '../../../components/DateField';
@@ -13,7 +13,8 @@ import {
   MEASUREMENT_LABELS,
   type MeasurementPreferences,
 } from '../../../domain/measurements';
-import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { spacing } from '../../../theme';
 
 interface MeasurementFieldsProps {
   preferences: MeasurementPreferences;
@@ -23,7 +24,7 @@ interface MeasurementFieldsProps {
 export function MeasurementFields({ preferences, today }: MeasurementFieldsProps) {
   const { values, errors, setFieldValue, submitForm } = useFormikContext<MeasurementFormValues>();
   const inputsRef = useRef<(TextInput | null)[]>([]);
-  const flexBasis = useWindowDimensions().fontScale > COMPACT_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   const fields = listVisibleFields(preferences);
 
   return (

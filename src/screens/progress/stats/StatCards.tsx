@@ -8,7 +8,8 @@ import { IconCircle } from '../../../components/IconCircle';
 import { getDisplayMinutes } from '../../../domain/durations';
 import type { Statistics } from '../../../domain/statistics';
 import { formatInteger } from '../../../domain/text';
-import { COMPACT_FONT_SCALE, spacing, type Tone } from '../../../theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { spacing, type Tone } from '../../../theme';
 
 const NARROW_WINDOW_WIDTH = 360;
 
@@ -45,9 +46,9 @@ interface StatCardsProps {
 }
 
 export function StatCards({ statistics, hideBodyMetrics }: StatCardsProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const isNarrow = width < NARROW_WINDOW_WIDTH;
-  const flexBasis = fontScale > COMPACT_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {listStats(statistics, hideBodyMetrics).map(
@@ -68,7 +69,9 @@ export function StatCards({ statistics, hideBodyMetrics }: StatCardsProps) {
                 >
                   {formatInteger(value)}
                 </AppText>
-                <AppText variant="caption">{isEstimate ? `${label} (estimate)` : label}</AppText>
+                <AppText variant="caption">
+                  {isEstimate ? `Est. ${label.toLowerCase()}` : label}
+                </AppText>
               </View>
             </Card>
           </FadeIn>

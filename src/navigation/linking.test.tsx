@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../test/renderApp';
+
+test.each([
+  ['no-such-screen', /^Hello|^Good /],
+  ['programs/unknown', 'This program is no longer available'],
+  ['sessions/unknown', "We can't find this session"],
+  ['logs/unknown', 'This entry is gone'],
+  ['measurement?measurementId=unknown', 'This entry is no longer here'],
+  ['progress?tab=unknown', 'Your first session starts here'],
+  ['planner?date=2027-02-30', 'Nothing planned yet'],
+  ['planner?date=9999-12-31', 'Nothing planned yet'],
+  ['planner?date=2027-01-01&date=2027-01-02', 'Nothing planned yet'],
+  ['sessions/%E0%A4%A', /^Hello|^Good /],
+])('the link %s opens a usable screen', async (path, expectedText) => {
+  await renderApp({ path });
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a visitor's link to a members' screen opens Home", async () => {
+  await renderApp({ path: 'delete-account', isSignedIn: false });
+  expect(await screen.findByText('Unlock every session')).toBeOnTheScreen();
+});
