@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { getVisibleText } from './app';
@@ -45,8 +45,10 @@ async function checkTargetSizes(page: Page, name: string) {
 }
 
 async function checkAxeRules(page: Page, name: string) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
+  // Evaluating axe's source takes longer than its rules, so each document gets it once.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
+    .options({ resultTypes: ['violations'], selectors: false })
     .setLegacyMode()
     .analyze();
   const findings = violations

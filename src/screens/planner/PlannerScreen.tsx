@@ -7,6 +7,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { VisitorState } from '../../components/VisitorState';
 import { useAccount } from '../../context/AuthContext';
 import {
+  countDaysBetween,
   getWeekStart,
   isCalendarDate,
   listWeekDays,
@@ -35,13 +36,19 @@ export function PlannerScreen(props: StackScreenProps<'Planner'>) {
   );
 }
 
+const MAX_DISTANCE_DAYS = 10 * 365;
+
+/** The parameter can come from a deep link, so it may be any value, or a date such as 9999-12-31. */
+function parseDateParameter(date: unknown, today: CalendarDate): CalendarDate | undefined {
+  if (typeof date !== 'string' || !isCalendarDate(date)) return undefined;
+  return Math.abs(countDaysBetween(today, date)) <= MAX_DISTANCE_DAYS ? date : undefined;
+}
+
 function MemberPlanner({ navigation, route }: StackScreenProps<'Planner'>) {
   const entriesQuery = usePlanEntriesQuery();
   const hasAccess = useHasAccess();
   const today = toCalendarDate(useNow());
-  // The parameter can come from a deep link, so it may be any text.
-  const dateParameter = route.params?.date;
-  const chosenDate = dateParameter && isCalendarDate(dateParameter) ? dateParameter : undefined;
+  const chosenDate = parseDateParameter(route.params?.date, today);
   const selectedDate = chosenDate ?? today;
   const weekStart = getWeekStart(selectedDate, useLocale().weekStartsOn);
   const entriesByDate = useMemo(

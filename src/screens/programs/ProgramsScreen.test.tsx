@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildProgramRecords, CATALOGUE } from '../../../test/programFixtures';
+import { buildProgramRecords, CATALOGUE, getDateFromToday } from '../../../test/programFixtures';
 import { renderApp } from '../../../test/renderApp';
 
 const OPTIONS = { ...CATALOGUE, path: 'programs' };
@@ -12,6 +12,14 @@ test('shows each program’s audience, length and level', async () => {
     await screen.findByRole('button', {
       name: 'First Steps, Mothers, 2 sessions · Beginner · 5–10 min',
     }),
+  ).toBeVisible();
+});
+
+test('drops the "Mothers" badge after a loss', async () => {
+  await renderApp({ ...OPTIONS, stage: { pregnancyEndedDate: getDateFromToday(-3) } });
+
+  expect(
+    await screen.findByRole('button', { name: 'First Steps, 2 sessions · Beginner · 5–10 min' }),
   ).toBeVisible();
 });
 
