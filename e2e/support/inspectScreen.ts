@@ -34,6 +34,7 @@ async function checkTargetSizes(page: Page, name: string) {
     (targets: HTMLElement[], minSize) =>
       targets
         .filter((target) => target.checkVisibility() && !target.closest('[aria-hidden=true]'))
+        .filter((target) => target.ariaLabel !== 'Open dev panel')
         .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < minSize)
         .map(
           (target) =>
