@@ -129,6 +129,7 @@ test('a withdrawn session', async ({ page }) => {
   // Other tests share the catalogue, so the session is withdrawn in this page's copy only.
   await page.route(`${API_URL}/catalogue`, async (route) => {
     const response = await route.fetch();
+    if (response.status() === 304) return route.fulfill({ response });
     const catalogue: Catalogue = await response.json();
     const sessions = catalogue.sessions.map((item) => ({
       ...item,
