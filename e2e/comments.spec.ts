@@ -20,7 +20,7 @@ async function createKimsThread(sessionTitle: string) {
   return { ...thread, comment };
 }
 
-test('acceptance 8: 1,001 characters are blocked; a valid comment is last and can be deleted', async ({
+test('acceptance check 8: 1,001 characters are blocked; a valid comment is last and can be deleted', async ({
   page,
 }) => {
   const { sessionPath } = await createKimsThread('Feel-good cardio');

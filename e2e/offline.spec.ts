@@ -12,7 +12,7 @@ async function saveNote(page: Page, text: string) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('a favourite and a note made offline survive a reload and sync on reconnection', async ({
+test('acceptance check 10: a favourite and a note made offline survive a reload and sync on reconnection', async ({
   page,
 }) => {
   const [member, session] = await Promise.all([createMember(), findSession(TITLE)]);

@@ -8,7 +8,7 @@ import { callApi, createEmail, createMember, PASSWORD } from './support/members'
 
 const DAY_MS = 86_400_000;
 
-test('acceptance 1: a pregnant user signs up, starts the trial and sees week 20', async ({
+test('acceptance check 1: a pregnant user signs up, starts the trial and sees week 20', async ({
   page,
 }) => {
   const email = createEmail();

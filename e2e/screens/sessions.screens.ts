@@ -49,7 +49,7 @@ test('search and session detail of a visitor', async ({ page }) => {
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
-  const row = page.getByRole('button', { name: /Locked$/ }).first();
+  const row = page.getByRole('button', { name: /^Calm before sleep, .*Locked$/ });
   await expect(row).toBeVisible();
   await inspectScreen(page, 'search-locked');
 

@@ -6,7 +6,7 @@ import type { PlannedSession } from '../../src/domain/models';
 import { findSession, getCatalogue, syncRecords, type Member } from './members';
 
 /** Wednesday 13 January 2027, 10:00 in Paris. */
-export const PLANNER_NOW = '2027-01-13T09:00:00.000Z';
+const PLANNER_NOW = '2027-01-13T09:00:00.000Z';
 
 const RECORD_FIELDS = { updatedAt: '2027-01-01T09:00:00.000Z', deletedAt: null };
 
