@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { selectHomePrograms } from '../domain/home';
 import { formatCount } from '../domain/text';
+import { useAttemptSave } from '../hooks/useAttemptSave';
 import { useDocumentsQuery, useDocumentStore } from '../hooks/useDocuments';
 import { PENDING_CELEBRATIONS } from '../hooks/useEnrollmentCompletion';
 import type { ProgramsData } from '../hooks/usePrograms';
@@ -20,6 +21,7 @@ export function ProgramCelebration({ data: { summaries, context } }: { data: Pro
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const store = useDocumentStore(PENDING_CELEBRATIONS);
+  const attemptSave = useAttemptSave();
   const [isClosing, setIsClosing] = useState(false);
   const completed = useDocumentsQuery(PENDING_CELEBRATIONS)
     .data?.map(({ programId }) => summaries.get(programId))
@@ -36,8 +38,10 @@ export function ProgramCelebration({ data: { summaries, context } }: { data: Pro
   }
 
   async function removeCelebration() {
-    await store?.remove(PENDING_CELEBRATIONS, program.id);
-    setIsClosing(false);
+    const isRemoved = await attemptSave(async () =>
+      store?.remove(PENDING_CELEBRATIONS, program.id),
+    );
+    if (isRemoved) setIsClosing(false);
   }
 
   return (

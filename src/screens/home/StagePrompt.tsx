@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { addCalendarDays, type CalendarDate, toCalendarDate } from '../../domain/calendarDates';
 import type { Stage } from '../../domain/models';
 import { isPastDueDate, isPostnatalCheckDue } from '../../domain/safety';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useDocumentQuery, useDocumentStore } from '../../hooks/useDocuments';
 import { useStageActions } from '../../hooks/useStageActions';
 import type { Collection } from '../../services/database/documentStore';
@@ -58,12 +59,15 @@ interface PromptProps {
 
 function Prompt({ id, now, title, message, action }: PromptProps) {
   const store = useDocumentStore(SNOOZED_PROMPTS);
+  const attemptSave = useAttemptSave();
   const { data: snooze, isPending } = useDocumentQuery(SNOOZED_PROMPTS, id);
   const today = toCalendarDate(now);
   if (isPending || (snooze && today < snooze.until)) return null;
 
   const snoozePrompt = () =>
-    store?.put(SNOOZED_PROMPTS, { until: addCalendarDays(today, SNOOZE_DAYS) }, id);
+    attemptSave(async () =>
+      store?.put(SNOOZED_PROMPTS, { until: addCalendarDays(today, SNOOZE_DAYS) }, id),
+    );
 
   return (
     <Card variant="hero" style={styles.card}>
