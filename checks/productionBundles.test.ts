@@ -16,9 +16,16 @@ function listBundledFiles(platform: string): string[] {
     );
 }
 
-// Without bytecode, because the Hermes compiler has no build for Linux on Arm.
+// The Hermes compiler has no build for Linux on Arm, and minifying changes no module.
 before(() =>
-  runExpo(['export', '--source-maps', '--no-bytecode', '--output-dir', outputDirectory]),
+  runExpo([
+    'export',
+    '--source-maps',
+    '--no-bytecode',
+    '--no-minify',
+    '--output-dir',
+    outputDirectory,
+  ]),
 );
 
 for (const platform of ['ios', 'android']) {

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RecordVersion } from '../src/domain/records';
 import { buildWorkoutLog } from '../test/builders';
