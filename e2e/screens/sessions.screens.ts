@@ -44,7 +44,7 @@ test('search and session detail of a visitor', async ({ page }) => {
   await inspectScreen(page, 'search-loading');
 
   failRequest();
-  await expect(page.getByText("We couldn't load the sessions")).toBeVisible();
+  await expect(page.getByText("The sessions didn't load")).toBeVisible();
   await inspectScreen(page, 'search-error');
 
   await page.unrouteAll();

@@ -69,9 +69,7 @@ export function StatCards({ statistics, hideBodyMetrics }: StatCardsProps) {
                 >
                   {formatInteger(value)}
                 </AppText>
-                <AppText variant="caption">
-                  {isEstimate ? `Est. ${label.toLowerCase()}` : label}
-                </AppText>
+                <AppText variant="caption">{isEstimate ? 'kcal estimate' : label}</AppText>
               </View>
             </Card>
           </FadeIn>

@@ -34,7 +34,7 @@ test('the cards and the breakdown add up the logs', async () => {
 
 test('calories without a weight are labelled as an estimate', async () => {
   await openStats([buildLog(0, { isCaloriesEstimated: true })]);
-  expect(await screen.findByText('Est. calories')).toBeOnTheScreen();
+  expect(await screen.findByText('kcal estimate')).toBeOnTheScreen();
   expect(screen.getByText('Today · 10 min · 28 kcal (estimate)')).toBeOnTheScreen();
 });
 
