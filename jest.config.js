@@ -7,6 +7,8 @@ const sharedConfig = {
 
 // Screen tests (*.test.tsx) run under both presets; other tests run once.
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 90_000,
   projects: [
     {

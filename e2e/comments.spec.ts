@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import type { CommentPage } from '../src/domain/models';
 import { fillField, getVisibleText, pressButton, setOffline, signIn } from './support/app';
-import { confirmMenuItem, findThread, openCommentMenu, postComment } from './support/comments';
+import { confirmMenuItem, findEmptyThread, openCommentMenu, postComment } from './support/comments';
 import { callApi, createMember, getDemoMember } from './support/members';
 
 const POSTS_PER_MINUTE = 5;
@@ -14,8 +14,8 @@ async function getTextTop(page: Page, text: string): Promise<number> {
 }
 
 /** A thread with one comment, "Buy my tea", by Kim. */
-async function createKimsThread(sessionTitle: string) {
-  const thread = await findThread(sessionTitle);
+async function createKimsThread() {
+  const thread = await findEmptyThread();
   const comment = await thread.addComment(await createMember({ displayName: 'Kim' }), 'Buy my tea');
   return { ...thread, comment };
 }
@@ -23,7 +23,7 @@ async function createKimsThread(sessionTitle: string) {
 test('acceptance check 8: 1,001 characters are blocked; a valid comment is last and can be deleted', async ({
   page,
 }) => {
-  const { sessionPath } = await createKimsThread('Feel-good cardio');
+  const { sessionPath } = await createKimsThread();
   await signIn(page, await createMember(), sessionPath);
   await pressButton(page, '1 comment');
 
@@ -45,7 +45,7 @@ test('a first comment reaches another member live, under the name just chosen', 
   page,
   browser,
 }) => {
-  const { path } = await findThread('Just breathe');
+  const { path } = await findEmptyThread();
   const readerPage = await browser.newPage();
   await Promise.all([
     signIn(readerPage, await createMember(), path),
@@ -63,7 +63,7 @@ test('a first comment reaches another member live, under the name just chosen', 
 });
 
 test('a long thread opens at the newest, loads upward and keeps its position', async ({ page }) => {
-  const { path, addComment } = await findThread('Breathless');
+  const { path, addComment } = await findEmptyThread();
   const authors = await Promise.all(Array.from({ length: 7 }, () => createMember()));
   let noteNumber = 0;
   for (const author of authors) {
@@ -89,7 +89,7 @@ test('a long thread opens at the newest, loads upward and keeps its position', a
 });
 
 test('the third report hides a comment, in the offline copy too', async ({ page }) => {
-  const { sessionPath, comment } = await createKimsThread('Lace up');
+  const { sessionPath, comment } = await createKimsThread();
   for (const member of await Promise.all([createMember(), createMember()])) {
     await callApi(`POST /comments/${comment.id}/report`, { member });
   }
@@ -108,7 +108,7 @@ test('the third report hides a comment, in the offline copy too', async ({ page 
 });
 
 test('a block removes a member’s comments until it is undone in Profile', async ({ page }) => {
-  const { path } = await createKimsThread('Wiggle time');
+  const { path } = await createKimsThread();
   await signIn(page, await createMember(), path);
 
   await openCommentMenu(page, "Kim's");
@@ -124,7 +124,7 @@ test('a block removes a member’s comments until it is undone in Profile', asyn
 });
 
 test('a coach hides a comment from members', async ({ page }) => {
-  const { path } = await createKimsThread('Quick back relief');
+  const { path } = await createKimsThread();
   await signIn(page, await getDemoMember('coach'), path);
 
   await openCommentMenu(page, "Kim's");

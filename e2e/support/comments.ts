@@ -1,12 +1,30 @@
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
-import type { Comment } from '../../src/domain/models';
+import type { Comment, CommentPage } from '../../src/domain/models';
 import { fillField, pressButton } from './app';
-import { callApi, findSession, type Member } from './members';
+import { callApi, createMember, findSession, getCatalogue, type Member } from './members';
 
-/** Tests share one database, so each test that posts uses a session of its own. */
 export async function findThread(sessionTitle: string) {
-  const sessionPath = `/sessions/${(await findSession(sessionTitle)).id}`;
+  return getThread((await findSession(sessionTitle)).id);
+}
+
+/** Tests share one database, so each worker takes unused threads from its own share of the sessions. */
+export async function findEmptyThread() {
+  const { parallelIndex, config } = test.info();
+  const candidates = (await getCatalogue()).sessions
+    .filter(({ level }) => level === 'advanced')
+    .filter((_session, index) => index % config.workers === parallelIndex);
+  const reader = await createMember({ hasTrial: false });
+  for (const { id } of candidates) {
+    const thread = getThread(id);
+    const { comments } = await callApi<CommentPage>(`GET ${thread.path}`, { member: reader });
+    if (comments.length === 0) return thread;
+  }
+  throw new Error(`All ${candidates.length} threads of worker ${parallelIndex} have comments`);
+}
+
+function getThread(sessionId: string) {
+  const sessionPath = `/sessions/${sessionId}`;
   const path = `${sessionPath}/comments`;
   const addComment = (member: Member, text: string) =>
     callApi<Comment>(`POST ${path}`, { member, body: { text } });
