@@ -47,6 +47,11 @@ export default defineConfig({
       testMatch: '*.screens.ts',
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
+    {
+      name: 'states',
+      testMatch: '*.states.ts',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: [
     {
