@@ -54,8 +54,12 @@ export async function setPlaybackRate(page: Page, playbackRate: number): Promise
   );
 }
 
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page, name).click();
 }
 
 export function fillField(page: Page, name: string, text: string): Promise<void> {
