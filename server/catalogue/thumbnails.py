@@ -19,10 +19,16 @@ def store_thumbnail(source: Path | IO[bytes]) -> str:
     """Stores `source` upright, cropped to 16:9 and without metadata. Returns its thumbnail_key."""
     with Image.open(source) as image:
         full_image = ImageOps.fit(ImageOps.exif_transpose(image).convert("RGB"), FULL_SIZE)
-    full_content = encode_webp(full_image)
+    return store_thumbnail_files(full_image, encode_webp(full_image))
+
+
+def store_thumbnail_files(full_image: Image.Image, full_content: bytes) -> str:
+    """Stores `full_content`, which is `full_image` as WebP, and a list-size copy."""
     key = hashlib.sha256(full_content).hexdigest()[:KEY_LENGTH]
     store_missing_file(get_full_name(key), full_content)
-    store_missing_file(get_list_name(key), encode_webp(full_image.resize(LIST_SIZE)))
+    store_missing_file(
+        get_list_name(key), encode_webp(full_image.resize(LIST_SIZE, reducing_gap=1))
+    )
     return key
 
 

@@ -5,8 +5,10 @@ from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
+from PIL import Image, ImageOps
+
 from catalogue.playback import VIDEO_ROOT
-from catalogue.thumbnails import store_thumbnail
+from catalogue.thumbnails import FULL_SIZE, encode_webp, store_thumbnail, store_thumbnail_files
 from core.files import get_private_storage
 from devserver.seed.sources import MEDIA_DIRECTORY
 
@@ -18,8 +20,29 @@ def store_pictures() -> dict[str, str]:
     """Returns the thumbnail_key of every thumbnail and illustration, by file stem."""
     paths = sorted(MEDIA_DIRECTORY.glob("*/*.webp"))
     with ThreadPoolExecutor() as executor:
-        keys = executor.map(store_thumbnail, paths)
-    return {path.stem: key for path, key in zip(paths, keys, strict=True)}
+        keys = dict(
+            zip((path.stem for path in paths), executor.map(store_picture, paths), strict=True)
+        )
+    # Fathers have too few pictures to fill a row of suggestions.
+    return keys | {
+        f"{path.stem}-mirrored": store_mirrored_picture(path)
+        for path in paths
+        if path.stem.startswith("father")
+    }
+
+
+def store_picture(path: Path) -> str:
+    with Image.open(path) as image:
+        if image.size == FULL_SIZE:
+            # Re-encoding these would take most of the seed's time.
+            return store_thumbnail_files(image, path.read_bytes())
+    return store_thumbnail(path)
+
+
+def store_mirrored_picture(path: Path) -> str:
+    with Image.open(path) as image:
+        mirrored_image = ImageOps.mirror(image.resize(FULL_SIZE))
+    return store_thumbnail_files(mirrored_image, encode_webp(mirrored_image))
 
 
 def get_sample_directory() -> Path:

@@ -4,6 +4,7 @@ import random
 from collections.abc import Sequence
 from datetime import timedelta
 from itertools import cycle, pairwise, zip_longest
+from operator import attrgetter
 from typing import TypeVar
 
 from django.utils import timezone
@@ -32,13 +33,14 @@ def create_sessions(thumbnail_keys: dict[str, str]) -> dict[str, list[Session]]:
     sessions_by_series: dict[str, list[Session]] = {}
     chapters: list[Chapter] = []
     for series in load_series():
-        sessions_by_series[series.key] = []
-        for index in range(len(series.titles)):
-            session = build_session(series, index)
+        sessions = [build_session(series, index) for index in range(len(series.titles))]
+        sessions_by_series[series.key] = sessions
+        # Home suggests sessions of a similar length together, so those get different thumbnails.
+        sessions_by_duration = sorted(sessions, key=attrgetter("duration_sec"))
+        for session, thumbnail_name in zip(sessions_by_duration, cycle(series.thumbnails)):
             session.coach = coaches[series.coach]
-            session.thumbnail_key = thumbnail_keys[get_cyclic_item(series.thumbnails, index)]
+            session.thumbnail_key = thumbnail_keys[thumbnail_name]
             chapters += build_video(session, series.exercises)
-            sessions_by_series[series.key].append(session)
 
     sessions = interleave_series(list(sessions_by_series.values()))
     now = timezone.now()

@@ -138,6 +138,17 @@ def test_neighbouring_sessions_have_different_thumbnails(sessions):
     assert all(first["thumbUrl"] != second["thumbUrl"] for first, second in pairwise(sessions))
 
 
+def test_fathers_sessions_of_11_to_20_minutes_and_one_level_have_distinct_thumbnails(sessions):
+    thumbnail_urls = [
+        item["thumbUrl"]
+        for item in sessions
+        if (item["audience"], item["level"]) == ("fathers", "intermediate")
+        and 600 < item["durationSec"] <= 1200
+    ]
+
+    assert len(set(thumbnail_urls)) == len(thumbnail_urls) == 8
+
+
 def test_every_playlist_lasts_as_long_as_its_session(sessions):
     durations = [len(read_segment_names(session["id"])) * 5 for session in sessions]
 
