@@ -1,8 +1,6 @@
-import threading
-
 from django.contrib.auth.hashers import Argon2PasswordHasher
 
-hashing_lock = threading.Lock()
+from core.memory import large_allocation_lock
 
 
 class BoundedArgon2PasswordHasher(Argon2PasswordHasher):
@@ -17,9 +15,9 @@ class BoundedArgon2PasswordHasher(Argon2PasswordHasher):
     parallelism = 1
 
     def encode(self, password: str, salt: str) -> str:
-        with hashing_lock:
+        with large_allocation_lock:
             return super().encode(password, salt)
 
     def verify(self, password: str, encoded: str) -> bool:
-        with hashing_lock:
+        with large_allocation_lock:
             return super().verify(password, encoded)

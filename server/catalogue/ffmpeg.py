@@ -14,6 +14,7 @@ MASTER_PLAYLIST_NAME = "master.m3u8"
 PREVIEW_FILE_NAME = "preview.mp4"
 SEGMENT_DURATION_SEC = 6
 PROBE_TIMEOUT_SEC = 20
+FRAME_SHORT_SIDE_PX = 720
 # Pixels on the short side: maximum kilobits per second
 BITRATE_BY_RESOLUTION = {360: 700, 720: 2500, 1080: 4500}
 
@@ -181,7 +182,8 @@ def write_preview(output_directory: Path) -> SourceVideo:
 
 def extract_frame(source: SourceVideo) -> bytes:
     """Returns a PNG of a representative frame from a third of the way in, past any intro."""
-    filters = f"{build_scale_filter(720)},{source.color_filters},thumbnail=30"
+    scale_filter = build_scale_filter(min(source.short_side_px, FRAME_SHORT_SIDE_PX))
+    filters = f"{scale_filter},{source.color_filters},thumbnail=30"
     return run_command(
         [
             *FFMPEG_COMMAND,

@@ -16,11 +16,11 @@ from django.utils import timezone
 
 from catalogue import ffmpeg
 from catalogue.choices import UploadStatus
+from catalogue.durations import format_duration
 from catalogue.models import Session, VideoUpload
 from catalogue.thumbnails import store_thumbnail
 from catalogue.upload_files import (
     delete_output_directory,
-    format_duration,
     get_output_directory,
     get_source_path,
     read_source_video,

@@ -4,6 +4,7 @@ import shutil
 from pathlib import Path
 from uuid import UUID
 
+from catalogue.durations import format_duration
 from catalogue.ffmpeg import SourceVideo, VideoError, probe_video
 from catalogue.models import MAX_DURATION_SEC, MIN_DURATION_SEC
 from catalogue.playback import VIDEO_ROOT
@@ -22,10 +23,6 @@ def get_output_directory(lease_id: UUID) -> Path:
 def delete_output_directory(lease_id: UUID | None) -> None:
     if lease_id:
         shutil.rmtree(get_output_directory(lease_id), ignore_errors=True)
-
-
-def format_duration(duration_sec: int) -> str:
-    return f"{duration_sec // 60}:{duration_sec % 60:02}"
 
 
 def read_source_video(upload_id: UUID) -> SourceVideo:

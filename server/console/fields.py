@@ -7,9 +7,9 @@ from typing import Any
 from django import forms
 from django.core.exceptions import ValidationError
 
+from catalogue.durations import format_duration
 from catalogue.models import MAX_MET, MIN_MET
-from catalogue.upload_files import format_duration
-from core.image_process import encode_photo_in_child_process
+from core.image_process import encode_uploaded_photo
 from core.images import MAX_PHOTO_BYTES, TOO_LARGE_MESSAGE, InvalidImageError
 
 
@@ -62,7 +62,7 @@ class PictureField(forms.FileField):
         if upload.size > MAX_PHOTO_BYTES:
             raise ValidationError(TOO_LARGE_MESSAGE)
         try:
-            return BytesIO(encode_photo_in_child_process(upload).full_jpeg)
+            return BytesIO(encode_uploaded_photo(upload).full_jpeg)
         except InvalidImageError as error:
             raise ValidationError(str(error)) from error
 

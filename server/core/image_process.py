@@ -1,8 +1,8 @@
-"""Runs `core.images.encode_photo` in a short-lived child process.
+"""Runs `core.images.encode_photo` where its memory does no harm.
 
-A 50-megapixel PNG decodes to several hundred megabytes, which an API worker must neither allocate
-nor keep. Unlike a Celery task, a child process needs no Redis. This module imports no Django, so
-that the child starts quickly.
+A 50-megapixel PNG decodes to 200 MB, which an API worker must neither allocate nor keep, so it goes
+to a short-lived child process. Unlike a Celery task, that needs no Redis. This module imports no
+Django, so that the child starts quickly.
 """
 
 import pickle
@@ -14,7 +14,8 @@ from pathlib import Path
 from tempfile import TemporaryFile
 from typing import IO
 
-from core.images import EncodedPhoto, InvalidImageError, encode_photo
+from core.images import EncodedPhoto, InvalidImageError, encode_photo, is_small_jpeg
+from core.memory import large_allocation_lock
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 TIMEOUT_SEC = 45
@@ -23,8 +24,16 @@ TIMEOUT_SEC = 45
 child_process_lock = threading.Lock()
 
 
-def encode_photo_in_child_process(upload: IO[bytes]) -> EncodedPhoto:
+def encode_uploaded_photo(upload: IO[bytes]) -> EncodedPhoto:
     """Raises InvalidImageError for a bad picture, and SubprocessError if the child fails."""
+    with large_allocation_lock:
+        # Starting a child would take longer than encoding the photo.
+        if is_small_jpeg(upload):
+            return encode_photo(upload)
+    return encode_photo_in_child_process(upload)
+
+
+def encode_photo_in_child_process(upload: IO[bytes]) -> EncodedPhoto:
     with TemporaryFile() as input_file:
         shutil.copyfileobj(upload, input_file)
         input_file.seek(0)

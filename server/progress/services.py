@@ -14,7 +14,7 @@ from accounts.models import User
 from core.errors import ApiError
 from core.events import publish_user_event
 from core.files import get_private_storage
-from core.image_process import encode_photo_in_child_process
+from core.image_process import encode_uploaded_photo
 from core.images import InvalidImageError
 from progress.models import (
     DeletedPhoto,
@@ -32,7 +32,7 @@ def create_photo(
 ) -> tuple[Photo, bool]:
     """Returns the photo and whether it is new. A retry with the same id changes nothing."""
     try:
-        encoded = encode_photo_in_child_process(image)
+        encoded = encode_uploaded_photo(image)
     except InvalidImageError as error:
         raise ValidationError({"image": str(error)}) from error
 

@@ -9,8 +9,8 @@ from django.template.defaultfilters import pluralize
 
 from catalogue.models import MAX_PROGRAM_WEEK, CatalogueItem, Program, Session
 from catalogue.publishing import get_max_week, publish_programs, replace_program_entries
-from catalogue.thumbnails import get_list_url
 from console.admin.base import CatalogueItemAdmin, CatalogueItemForm
+from console.program_library import list_library_entries
 
 
 class ProgramForm(CatalogueItemForm):
@@ -104,23 +104,6 @@ class ProgramAdmin(CatalogueItemAdmin):
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> HttpResponse:
-        sessions = Session.objects.select_related("coach").order_by("-created_at")
-        context["library"] = [build_library_entry(session) for session in sessions]
+        context["library"] = list_library_entries()
         context["max_week"] = MAX_PROGRAM_WEEK
         return super().render_change_form(request, context, *args, **kwargs)
-
-
-def build_library_entry(session: Session) -> dict[str, str]:
-    details = [
-        f"{round(session.duration_sec / 60)} min" if session.duration_sec else "",
-        session.get_activity_display(),
-        session.get_level_display(),
-        session.coach.name if session.coach else "",
-    ]
-    return {
-        "id": session.id,
-        "title": session.title,
-        "detail": " · ".join(filter(None, details)),
-        "thumbUrl": get_list_url(session.thumbnail_key) if session.thumbnail_key else "",
-        "warning": "" if session.is_published else session.get_status_display(),
-    }

@@ -6,6 +6,7 @@ from django.db.models import OuterRef, QuerySet, Subquery
 from django.http import HttpRequest, HttpResponse
 
 from catalogue.choices import Equipment, UploadStatus
+from catalogue.durations import format_duration
 from catalogue.ffmpeg import PREVIEW_FILE_NAME
 from catalogue.models import (
     MAX_DURATION_SEC,
@@ -18,7 +19,6 @@ from catalogue.models import (
 )
 from catalogue.playback import sign_video_path
 from catalogue.publishing import get_missing_session_fields, get_session_errors, publish_sessions
-from catalogue.upload_files import format_duration
 from console.admin.base import CatalogueItemAdmin, CatalogueItemForm
 from console.fields import MetField, TimestampField, YesNoField
 from console.permissions import ContentPermissionsMixin

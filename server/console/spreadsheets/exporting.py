@@ -4,13 +4,14 @@ from typing import Any
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
+from openpyxl.cell.cell import ERROR_CODES, ILLEGAL_CHARACTERS_RE
 from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
 
+from catalogue.durations import format_duration
 from catalogue.models import ProgramEntry, Session
-from catalogue.upload_files import format_duration
 from console.spreadsheets.columns import PROGRAM_HEADERS, SESSION_HEADERS, format_session_cells
+from core.spreadsheet_text import is_formula
 
 DEFAULT_COLUMN_WIDTH = 18
 COLUMN_WIDTHS = {
@@ -21,7 +22,6 @@ COLUMN_WIDTHS = {
     "program": 28,
     "session_title": 32,
 }
-FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 
 def export_workbook() -> bytes:
@@ -67,11 +67,13 @@ def add_sheet(
         sheet.append([build_cell(sheet, value) for value in row])
 
 
-def build_cell(sheet: Any, value: str | float) -> Cell | float:
+def build_cell(sheet: Any, value: str | float) -> Cell | str | float:
     if not isinstance(value, str):
         return value
-    cell = WriteOnlyCell(sheet, ILLEGAL_CHARACTERS_RE.sub("", value))
-    cell.data_type = "s"  # openpyxl would store text that starts with "=" as a formula.
-    if value.startswith(FORMULA_PREFIXES):
-        cell.quotePrefix = True  # It also stays text when a coach edits the cell.
+    text = ILLEGAL_CHARACTERS_RE.sub("", value)
+    if not is_formula(text) and text not in ERROR_CODES:
+        return text
+    cell = WriteOnlyCell(sheet, text)
+    cell.data_type = "s"  # openpyxl would store "=1" as a formula and "#N/A" as an error.
+    cell.quotePrefix = True  # It also stays text when a coach edits the cell.
     return cell

@@ -9,7 +9,7 @@ from django.utils.text import get_text_list
 from django.utils.timesince import timesince
 
 from catalogue import thumbnails
-from catalogue.upload_files import format_duration
+from catalogue.durations import format_duration
 from catalogue.uploads import MAX_UPLOAD_BYTES, TOO_LARGE_MESSAGE
 from console.permissions import can_manage_accounts
 

@@ -54,6 +54,14 @@ def test_builder_opens_with_the_stored_weeks(coach_client):
     assert response.context["adminform"].form.initial["weeks"] == [["a"], [], ["b"]]
 
 
+def test_library_rounds_630_seconds_to_11_minutes(coach_client):
+    SessionFactory(duration_sec=630)
+
+    [entry] = coach_client.get("/console/catalogue/program/add/").context["library"]
+
+    assert entry["detail"].startswith("11 min · ")
+
+
 def test_empty_program_is_saved_but_not_published(coach_client):
     response = save_program(coach_client, None, [], _publish="")
 

@@ -40,6 +40,7 @@ def count_queries(client, path):
 )
 def test_page_runs_as_many_queries_for_four_rows_as_for_one(administrator_client, path):
     create_rows("Ana")
+    count_queries(administrator_client, path)  # Fills Django's content type cache.
     query_count = count_queries(administrator_client, path)
     for name in ["Bea", "Cleo", "Dina"]:
         create_rows(name)

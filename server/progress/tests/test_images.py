@@ -1,5 +1,6 @@
 import random
 import struct
+import subprocess
 import zlib
 from io import BytesIO
 
@@ -155,11 +156,34 @@ def test_50_megapixel_jpeg_is_decoded_at_a_quarter_of_its_size(monkeypatch):
     assert (photo.width, photo.height) == (2048, 1024)
 
 
-def test_api_process_decodes_no_upload(user_client, monkeypatch):
-    content = build_image(image_format="PNG")
-    monkeypatch.delattr(Image, "open")
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(build_image(image_format="PNG"), id="png"),
+        pytest.param(build_image((2049, 8)), id="large-jpeg"),
+        pytest.param(build_image(progressive=True), id="progressive-jpeg"),
+    ],
+)
+def test_api_process_decodes_no_other_picture_than_the_apps(user_client, monkeypatch, content):
+    monkeypatch.delattr(ImageFile.ImageFile, "load")
 
     assert upload_photo(user_client, content).status_code == 201
+
+
+def test_photo_from_the_app_starts_no_child_process(user_client, monkeypatch):
+    monkeypatch.delattr(subprocess, "Popen")
+
+    assert upload_photo(user_client, build_image((1536, 2048))).status_code == 201
+
+
+def test_large_transparent_picture_keeps_its_first_and_last_rows():
+    source = Image.new("RGBA", (4099, 131), "black")
+    source.paste((0, 0, 0, 0), (0, 0, 4099, 66))
+
+    stored = Image.open(BytesIO(encode_photo(BytesIO(encode_image(source, "PNG"))).full_jpeg))
+
+    assert stored.size == (2048, 65)
+    assert (stored.getpixel((0, 0)), stored.getpixel((2047, 64))) == ((255, 255, 255), (0, 0, 0))
 
 
 def test_file_of_15_mb_is_accepted(user_client):
