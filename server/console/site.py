@@ -9,6 +9,7 @@ from django.urls import URLPattern, URLResolver, path
 from console.authentication import ConsolePasswordChangeView, ConsoleSignInForm
 from console.permissions import can_edit_content
 from console.views import comments, dashboard, spreadsheets, uploads
+from console.views.errors import add_error_pages
 
 
 class ConsoleSite(AdminSite):
@@ -20,6 +21,9 @@ class ConsoleSite(AdminSite):
 
     def has_permission(self, request: HttpRequest) -> bool:
         return can_edit_content(request)
+
+    def admin_view(self, view: Any, cacheable: bool = False) -> Any:
+        return super().admin_view(add_error_pages(view), cacheable)
 
     def index(
         self, request: HttpRequest, extra_context: dict[str, Any] | None = None

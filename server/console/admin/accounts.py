@@ -10,7 +10,6 @@ from django.core.exceptions import ValidationError
 from django.http import HttpRequest, HttpResponse
 from django.utils import timezone
 
-from accounts.fields import MAX_PASSWORD_LENGTH
 from accounts.models import Role, User, UserManager
 from accounts.tokens import end_all_device_sessions
 from billing.access import get_entitlement
@@ -58,7 +57,6 @@ class NewCoachForm(AccountForm):
     initial_password = forms.CharField(
         label="Password",
         strip=False,
-        max_length=MAX_PASSWORD_LENGTH,
         validators=[validate_password],
         widget=forms.PasswordInput(attrs={"autocomplete": "new-password"}),
         help_text="At least 8 characters. It works in the console and in the app.",

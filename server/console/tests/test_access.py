@@ -138,3 +138,23 @@ def test_account_changes_leave_no_email_in_the_log(administrator_client, user):
     edit_account(administrator_client, user, grant_end_date="2099-06-12")
 
     assert not LogEntry.objects.exists()
+
+
+@pytest.mark.parametrize(
+    ("path", "status_code", "heading"),
+    [("unknown/", 404, "Page not found"), ("accounts/user/", 403, "Not allowed")],
+)
+def test_refusal_is_a_console_page(coach_client, path, status_code, heading):
+    response = coach_client.get(f"/console/{path}")
+
+    assert response.status_code == status_code
+    assert f"<h1>{heading}</h1>" in response.text
+
+
+def test_password_change_refuses_more_characters_than_the_app_accepts(coach_client):
+    password = "p" * 129
+    body = {"old_password": PASSWORD, "new_password1": password, "new_password2": password}
+
+    form = coach_client.post("/console/password_change/", body).context["form"]
+
+    assert form.errors == {"new_password2": ["Your password must contain at most 128 characters."]}
