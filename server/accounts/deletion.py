@@ -1,6 +1,5 @@
 import logging
 
-from django.contrib.admin.models import LogEntry
 from django.db import transaction
 
 from accounts.models import DeletedAccount, User
@@ -22,10 +21,6 @@ def delete_account(*, user: User, delete_comments: bool = False) -> None:
     else:
         anonymize_user_comments(user=user)
     end_all_device_sessions(user=user)
-    # The console's history names an edited user by her email.
-    LogEntry.objects.filter(object_id=str(user.id)).update(
-        object_id=None, object_repr="Deleted account"
-    )
     DeletedAccount.objects.create(id=user.id)
     User.objects.filter(id=user.id).delete()
     # After a restore, the operator repeats the deletions that these lines record.

@@ -3,10 +3,10 @@
 import codecs
 import csv
 import io
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
-from itertools import chain
+from itertools import islice
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZIP_STORED
 
@@ -21,12 +21,12 @@ from billing.models import BillingEvent, Entitlement
 from comments.models import Comment, CommentReport, UserBlock
 from core.files import get_private_storage
 from core.serializers import to_camel_case
+from core.spreadsheet_text import is_formula
 from progress.models import Photo
 from sync.record_types import RECORD_TYPES
 
 QUERY_CHUNK_SIZE = 500
 INTERNAL_FIELD_NAMES = {"password", "report_count", "revision"}
-FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")
 
 
 @dataclass(frozen=True)
@@ -49,9 +49,11 @@ class ExportTable:
     def get_headers(self) -> list[str]:
         return [to_camel_case(column.replace("__", "_")) for column in self.get_columns()]
 
-    def iterate_rows(self, user: User) -> Iterator[tuple[Any, ...]]:
-        rows = self.model._default_manager.filter(**{self.user_field_name: user.id})
-        return rows.order_by("pk").values_list(*self.get_columns()).iterator(QUERY_CHUNK_SIZE)
+    def iterate_chunks(self, user: User) -> Iterator[list[tuple[Any, ...]]]:
+        queryset = self.model._default_manager.filter(**{self.user_field_name: user.id})
+        rows = queryset.order_by("pk").values_list(*self.get_columns()).iterator(QUERY_CHUNK_SIZE)
+        while chunk := list(islice(rows, QUERY_CHUNK_SIZE)):
+            yield chunk
 
 
 EXPORT_TABLES = [
@@ -91,25 +93,31 @@ def build_export_archive(*, user: User) -> Iterator[bytes]:
 def generate_json(table: ExportTable, user: User) -> Iterator[bytes]:
     headers = table.get_headers()
     yield b"["
-    for index, row in enumerate(table.iterate_rows(user)):
-        record = orjson.dumps(dict(zip(headers, row, strict=True)), option=orjson.OPT_UTC_Z)
-        yield (b",\n" if index else b"\n") + record
+    for index, rows in enumerate(table.iterate_chunks(user)):
+        records = (
+            orjson.dumps(dict(zip(headers, row, strict=True)), option=orjson.OPT_UTC_Z)
+            for row in rows
+        )
+        yield (b",\n" if index else b"\n") + b",\n".join(records)
     yield b"\n]\n"
 
 
 def generate_csv(table: ExportTable, user: User) -> Iterator[bytes]:
     # The byte order mark makes Excel read the file as UTF-8.
-    yield codecs.BOM_UTF8
-    for row in chain([table.get_headers()], table.iterate_rows(user)):
-        line = io.StringIO()
-        # Quoting every cell keeps text in one cell where the list separator is a semicolon.
-        csv.writer(line, quoting=csv.QUOTE_ALL).writerow(map(format_cell, row))
-        yield line.getvalue().encode()
+    yield codecs.BOM_UTF8 + encode_csv([table.get_headers()])
+    yield from map(encode_csv, table.iterate_chunks(user))
+
+
+def encode_csv(rows: Iterable[Iterable[object]]) -> bytes:
+    output = io.StringIO()
+    # Quoting every cell keeps text in one cell where the list separator is a semicolon.
+    csv.writer(output, quoting=csv.QUOTE_ALL).writerows(map(format_cell, row) for row in rows)
+    return output.getvalue().encode()
 
 
 def format_cell(value: object) -> object:
     if isinstance(value, datetime):
         return f"{value:%Y-%m-%d %H:%M:%S}"
-    if isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES):
+    if isinstance(value, str) and is_formula(value):
         return f"'{value}"
     return value

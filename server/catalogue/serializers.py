@@ -10,10 +10,10 @@ from catalogue.choices import (
     SessionLevel,
 )
 from catalogue.models import CatalogueItem, Program
-from core.serializers import CamelCaseSerializer
+from core.serializers import CamelCaseSerializer, FlatSerializer
 
 
-class CatalogueItemSerializer(CamelCaseSerializer):
+class CatalogueItemSerializer(FlatSerializer):
     id = serializers.CharField()
     title = serializers.CharField()
     description = serializers.CharField()

@@ -14,6 +14,7 @@ from django.db.models import Prefetch
 from catalogue.choices import PublicationStatus
 from catalogue.models import Program, ProgramEntry, Session
 from catalogue.serializers import CatalogueSerializer
+from core.lookups import IsAnyOf
 
 # Concurrent requests after a change wait for one build instead of each running their own.
 build_lock = threading.Lock()
@@ -50,17 +51,18 @@ def build_snapshot(version_token: UUID | None) -> CatalogueSnapshot:
         .order_by("-created_at", "id")
     )
     programs = load_programs([session.id for session in sessions if session.is_published])
-    content = orjson.dumps(CatalogueSerializer({"sessions": sessions, "programs": programs}).data)
+    catalogue = {"sessions": sessions, "programs": programs}
+    content = orjson.dumps(CatalogueSerializer().to_representation(catalogue))
     return CatalogueSnapshot(
         content=content,
-        gzip_content=gzip.compress(content, mtime=0),
+        gzip_content=gzip.compress(content, compresslevel=6, mtime=0),
         etag=f'W/"{hashlib.sha256(content).hexdigest()[:32]}"',
     )
 
 
 def load_programs(session_ids: list[str]) -> list[Program]:
     """Returns the published programs that contain any of `session_ids`, with only those entries."""
-    entries = Prefetch("entries", ProgramEntry.objects.filter(session_id__in=session_ids))
+    entries = Prefetch("entries", ProgramEntry.objects.filter(IsAnyOf("session_id", session_ids)))
     programs = (
         Program.objects.filter(status=PublicationStatus.PUBLISHED)
         .prefetch_related(entries)

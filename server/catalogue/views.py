@@ -19,8 +19,9 @@ from catalogue.models import Session
 from catalogue.serializers import CatalogueSerializer, PlaybackSerializer, SessionDetailSerializer
 from catalogue.snapshot import get_current_snapshot
 from comments.queries import count_visible_comments
+from core.error_views import handle_not_found
 from core.files import send_private_file
-from core.views import PublicAPIView, handle_not_found
+from core.views import PublicAPIView
 
 # A cast receiver is a web page on another origin.
 VIDEO_CORS_HEADERS = {

@@ -2,11 +2,11 @@ from django.db.models import BigIntegerField
 from rest_framework import serializers
 
 from comments.models import TEXT_MAX_LENGTH, Comment, CommentStatus
-from core.serializers import CamelCaseSerializer
-from sync.fields import InstantField
+from core.fields import InstantField
+from core.serializers import CamelCaseSerializer, FlatSerializer
 
 
-class CommentSerializer(CamelCaseSerializer):
+class CommentSerializer(FlatSerializer):
     id = serializers.UUIDField(source="public_id")
     session_id = serializers.CharField()
     author_id = serializers.UUIDField(allow_null=True)

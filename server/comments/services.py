@@ -6,11 +6,10 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework import status
-from rest_framework.exceptions import ValidationError
 
 from accounts.locks import lock_user
 from accounts.models import User
-from comments.models import Comment, CommentReport, CommentStatus, UserBlock
+from comments.models import Comment, CommentReport, CommentStatus
 from core.errors import ApiError
 from core.events import publish_thread_event
 from core.rate_limits import RateLimitedError
@@ -119,16 +118,3 @@ def update_comments(comments: QuerySet[Comment], **values: object) -> None:
     for session_id in comments.values_list("session_id", flat=True).distinct():
         publish_thread_event(session_id)
     comments.update(**values)
-
-
-def block_user(*, user: User, blocked_user_id: UUID) -> tuple[UserBlock, bool]:
-    """Returns the block and whether it is new."""
-    if blocked_user_id == user.id:
-        raise ValidationError({"user_id": "You can’t block yourself."})
-    if not User.objects.filter(pk=blocked_user_id).exists():
-        raise ValidationError({"user_id": "We couldn’t find this member."})
-    return UserBlock.objects.get_or_create(user=user, blocked_user_id=blocked_user_id)
-
-
-def unblock_user(*, user: User, blocked_user_id: UUID) -> None:
-    UserBlock.objects.filter(user=user, blocked_user_id=blocked_user_id).delete()

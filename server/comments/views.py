@@ -14,6 +14,7 @@ from billing.access import require_entitlement
 from catalogue.choices import PublicationStatus
 from catalogue.models import Session
 from comments import services
+from comments.blocks import block_user, unblock_user
 from comments.models import Comment, UserBlock
 from comments.queries import get_comment_page, get_comments_for_viewer
 from comments.serializers import (
@@ -24,7 +25,7 @@ from comments.serializers import (
     UserBlockRequestSerializer,
     UserBlockSerializer,
 )
-from core.serializers import validate_request_body
+from core.serializers import validate_query_parameters, validate_request_body
 
 
 class ThreadView(APIView):
@@ -35,13 +36,10 @@ class ThreadView(APIView):
     )
     def get(self, request: Request, pk: str) -> Response:
         """Returns the newest 30 comments, oldest first, without those of blocked authors."""
-        query = CommentPageQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
+        query = validate_query_parameters(CommentPageQuerySerializer, request)
         if not Session.objects.filter(pk=pk).exclude(status=PublicationStatus.DRAFT).exists():
             raise Http404
-        page = get_comment_page(
-            viewer=get_request_user(request), session_id=pk, **query.validated_data
-        )
+        page = get_comment_page(viewer=get_request_user(request), session_id=pk, **query)
         return Response(CommentPageSerializer(page).data)
 
     @extend_schema(
@@ -107,7 +105,7 @@ class UserBlockListView(APIView):
     )
     def post(self, request: Request) -> Response:
         fields = validate_request_body(UserBlockRequestSerializer, request)
-        block, is_created = services.block_user(user=get_request_user(request), **fields)
+        block, is_created = block_user(user=get_request_user(request), **fields)
         return Response(
             UserBlockSerializer(block).data,
             status=status.HTTP_201_CREATED if is_created else status.HTTP_200_OK,
@@ -117,5 +115,5 @@ class UserBlockListView(APIView):
 class UserBlockView(APIView):
     @extend_schema(operation_id="deleteUserBlock", responses={204: None})
     def delete(self, request: Request, userId: UUID) -> Response:  # noqa: N803 (OpenAPI name)
-        services.unblock_user(user=get_request_user(request), blocked_user_id=userId)
+        unblock_user(user=get_request_user(request), blocked_user_id=userId)
         return Response(status=status.HTTP_204_NO_CONTENT)

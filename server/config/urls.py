@@ -14,6 +14,6 @@ urlpatterns = [
     path("console/", site.urls),
 ]
 
-handler400 = "core.views.handle_bad_request"
-handler404 = "core.views.handle_not_found"
-handler500 = "core.views.handle_server_error"
+handler400 = "core.error_views.handle_bad_request"
+handler404 = "core.error_views.handle_not_found"
+handler500 = "core.error_views.handle_server_error"

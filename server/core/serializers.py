@@ -7,15 +7,14 @@ such as those of a DictField, are never changed.
 
 from __future__ import annotations
 
-from functools import lru_cache
-from typing import Any, TypeVar
+from collections.abc import Callable
+from functools import cached_property, lru_cache
+from operator import attrgetter
+from typing import Any
 
 import inflection
-from django.db.models import Model
 from rest_framework import serializers
 from rest_framework.request import Request
-
-ModelType = TypeVar("ModelType", bound=Model)
 
 
 @lru_cache(maxsize=1024)
@@ -40,8 +39,27 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         return fields
 
 
-class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer[ModelType]):
-    pass
+class FlatSerializer(CamelCaseSerializer):
+    # For long lists of objects: reads each `source` as an attribute, without DRF's slower lookup.
+
+    @cached_property
+    def output_fields(self) -> list[tuple[str, Callable[[Any], Any], Callable[[Any], Any]]]:
+        """The JSON name, the function that reads the value and the one that converts it."""
+        return [
+            (
+                name,
+                field.get_attribute if field.source == "*" else attrgetter(str(field.source)),
+                field.to_representation,
+            )
+            for name, field in self.fields.items()
+        ]
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        representation = {}
+        for name, read_value, convert_value in self.output_fields:
+            value = read_value(instance)
+            representation[name] = None if value is None else convert_value(value)
+        return representation
 
 
 class ApiErrorBodySerializer(CamelCaseSerializer):
@@ -55,7 +73,16 @@ class ApiErrorBodySerializer(CamelCaseSerializer):
 def validate_request_body(
     serializer_class: type[CamelCaseSerializer], request: Request
 ) -> dict[str, Any]:
-    """Returns the body's validated data, with snake_case keys, or raises ValidationError."""
-    serializer = serializer_class(data=request.data)
+    return validate_input(serializer_class(data=request.data))
+
+
+def validate_query_parameters(
+    serializer_class: type[CamelCaseSerializer], request: Request
+) -> dict[str, Any]:
+    return validate_input(serializer_class(data=request.query_params))
+
+
+def validate_input(serializer: CamelCaseSerializer) -> dict[str, Any]:
+    """Returns the validated data, with snake_case keys, or raises ValidationError."""
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)

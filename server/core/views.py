@@ -1,5 +1,4 @@
 from django.db import connection
-from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.permissions import AllowAny
@@ -7,7 +6,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.errors import NOT_FOUND_MESSAGE
 from core.serializers import CamelCaseSerializer
 
 
@@ -29,16 +27,3 @@ class HealthView(PublicAPIView):
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
         return Response({"status": "ok"})
-
-
-def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse({"code": "bad_request", "message": "The request is malformed."}, status=400)
-
-
-def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse({"code": "not_found", "message": NOT_FOUND_MESSAGE}, status=404)
-
-
-def handle_server_error(request: HttpRequest) -> JsonResponse:
-    message = "Something went wrong on our side. Please try again."
-    return JsonResponse({"code": "server_error", "message": message}, status=500)

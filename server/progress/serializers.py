@@ -4,7 +4,8 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from core.serializers import CamelCaseSerializer
+from core.fields import InstantField
+from core.serializers import CamelCaseSerializer, FlatSerializer
 from progress.models import (
     MAX_CIRCUMFERENCE_CM,
     MEASUREMENT_FIELDS,
@@ -13,7 +14,7 @@ from progress.models import (
     PhotoSize,
     Pose,
 )
-from sync.fields import InstantField, OptionalFloatField
+from sync.fields import OptionalFloatField
 from sync.record_serializers import RecordSerializer
 from training.models import MAX_WEIGHT_KG, MIN_WEIGHT_KG
 
@@ -34,7 +35,7 @@ class MeasurementSerializer(RecordSerializer):
         return attrs
 
 
-class PhotoSerializer(CamelCaseSerializer):
+class PhotoSerializer(FlatSerializer):
     id = serializers.UUIDField(source="record_id")
     date = serializers.DateField()
     pose = serializers.ChoiceField(Pose.choices)

@@ -11,7 +11,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from core.files import send_private_file
-from core.serializers import validate_request_body
+from core.serializers import validate_query_parameters, validate_request_body
 from progress.models import Photo
 from progress.parsers import PhotoUploadParser
 from progress.serializers import (
@@ -61,11 +61,10 @@ class PhotoImageView(APIView):
         responses={(200, "image/jpeg"): OpenApiTypes.BINARY},
     )
     def get(self, request: Request, pk: UUID) -> HttpResponseBase:
-        query = PhotoImageQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
+        query = validate_query_parameters(PhotoImageQuerySerializer, request)
         photo = get_object_or_404(Photo, user=get_request_user(request), record_id=pk)
         return send_private_file(
-            photo.get_file_name(query.validated_data["size"]),
+            photo.get_file_name(query["size"]),
             content_type="image/jpeg",
             cache_control="private, no-store",
         )

@@ -1,5 +1,4 @@
 import math
-from datetime import UTC, datetime
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -7,17 +6,6 @@ from rest_framework import serializers
 
 # OpenAPI 3.0 has no null type.
 NULL_SCHEMA = {"nullable": True, "enum": [None]}
-
-
-class InstantField(serializers.DateTimeField):
-    """A UTC instant in the format of JavaScript's `toISOString`, so it round-trips as text."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(default_timezone=UTC, **kwargs)
-
-    def to_representation(self, value: datetime) -> str:
-        timespec = "microseconds" if value.microsecond % 1000 else "milliseconds"
-        return value.astimezone(UTC).isoformat(timespec=timespec).replace("+00:00", "Z")
 
 
 class OptionalFloatField(serializers.FloatField):

@@ -6,6 +6,7 @@ from typing import Any
 from django.db.models import Q, QuerySet
 
 from accounts.models import User
+from core.lookups import IsAnyOf
 from sync.models import Tombstone
 from sync.record_types import RECORD_TYPES, RECORD_TYPES_BY_KEY, Record, RecordType
 
@@ -61,10 +62,12 @@ def upsert_rows(model: type[Any], records: list[Record], unique_fields: set[str]
 
 def filter_live_rows(user: User, record_type: RecordType, ids: Collection[str]) -> QuerySet[Any]:
     rows: QuerySet[Any] = record_type.model.objects.filter(user=user)
-    return rows.filter(**{f"{record_type.id_attribute}__in": ids})
+    return rows.filter(IsAnyOf(record_type.id_attribute, ids))
 
 
 def filter_tombstones(
     user: User, record_type: RecordType, ids: Collection[str]
 ) -> QuerySet[Tombstone]:
-    return Tombstone.objects.filter(user=user, record_type=record_type.key, record_id__in=ids)
+    return Tombstone.objects.filter(
+        IsAnyOf("record_id", ids), user=user, record_type=record_type.key
+    )

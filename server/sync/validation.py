@@ -9,6 +9,7 @@ from accounts.models import User
 from catalogue.choices import PublicationStatus
 from catalogue.models import Program, Session
 from core.errors import format_field_errors
+from core.lookups import IsAnyOf
 from sync.models import Tombstone
 from sync.record_serializers import RecordSerializer, TombstoneSerializer
 from sync.record_types import Record, RecordType
@@ -43,7 +44,9 @@ def parse_records(
             records.append(record)
         except ValidationError as error:
             field_errors = format_field_errors(error.detail)
-            rejected_records.append(RejectedRecord(record_type.key, get_id(item), field_errors))
+            rejected_records.append(
+                RejectedRecord(record_type.key, get_item_id(item), field_errors)
+            )
 
     for attribute in CATALOGUE_REFERENCES:
         records, unknown_records = check_references(record_type, records, attribute)
@@ -83,11 +86,11 @@ def check_references(
 ) -> tuple[list[Record], list[RejectedRecord]]:
     """Splits off, in one query, the records whose `attribute` names nothing in the catalogue."""
     model, message = CATALOGUE_REFERENCES[attribute]
-    ids = {getattr(record.row, attribute, None) for record in records} - {None}
+    ids = {item_id for record in records if (item_id := getattr(record.row, attribute, None))}
     if not ids:
         return records, []
     # A withdrawn item stays valid, because it is part of members' history.
-    known_items = model.objects.filter(pk__in=ids).exclude(status=PublicationStatus.DRAFT)
+    known_items = model.objects.filter(IsAnyOf("pk", ids)).exclude(status=PublicationStatus.DRAFT)
     unknown_ids = ids - set(known_items.values_list("pk", flat=True))
 
     field_name = "id" if attribute == record_type.id_attribute else attribute
@@ -101,7 +104,7 @@ def check_references(
     return valid_records, rejected_records
 
 
-def get_id(item: Any) -> str:
+def get_item_id(item: Any) -> str:
     """Returns the id of an invalid item, or "" if it has none that is a string."""
     item_id = item.get("id") if isinstance(item, dict) else None
     # A lone surrogate has no UTF-8 encoding.

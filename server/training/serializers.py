@@ -4,7 +4,8 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from catalogue.choices import Audience
-from sync.fields import InstantField, OptionalFloatField
+from core.fields import InstantField
+from sync.fields import OptionalFloatField
 from sync.record_serializers import RecordSerializer
 from training import choices, models
 from training.stage_rules import get_stage_errors

@@ -7,6 +7,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from accounts import export
 from accounts.export import EXPORT_TABLES
 from accounts.tests.user_data import (
     PHOTO_BYTES,
@@ -72,6 +73,16 @@ def test_log_is_exported_with_its_session_title(user, user_client):
     [log] = read_json(download_export(user_client), "workout_logs")
 
     assert (log["sessionTitle"], log["calories"], log["loadsKg"]) == ("Core pilates", 140, 2.5)
+
+
+def test_rows_of_several_chunks_are_all_exported(user, user_client, monkeypatch):
+    monkeypatch.setattr(export, "QUERY_CHUNK_SIZE", 2)
+    for _ in range(5):
+        create_workout_log(user, SessionFactory())
+
+    archive = download_export(user_client)
+
+    assert len(read_json(archive, "workout_logs")) == len(read_csv(archive, "workout_logs")) == 5
 
 
 def test_only_her_photos_are_included(user, other_user, user_client):
