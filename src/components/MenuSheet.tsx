@@ -15,7 +15,7 @@ export interface MenuItem extends Pick<
 interface MenuSheetProps {
   isVisible: boolean;
   onClose: () => void;
-  title?: string;
+  title: string;
   subtitle?: string;
   items: readonly MenuItem[];
 }

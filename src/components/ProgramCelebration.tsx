@@ -30,6 +30,7 @@ export function ProgramCelebration({ data: { summaries, context } }: { data: Pro
 
   const { program, progress } = completed;
   const [nextProgram] = selectHomePrograms(summaries, context).recommended;
+  const title = `You finished ${program.title}`;
   const closeSheet = () => setIsClosing(true);
 
   function openProgram(programId: string) {
@@ -49,13 +50,15 @@ export function ProgramCelebration({ data: { summaries, context } }: { data: Pro
       isVisible={isFocused && !isClosing}
       onClose={closeSheet}
       onDismissed={removeCelebration}
+      title={title}
+      isTitleHidden
       footer={<Button label="Done" onPress={closeSheet} />}
     >
       <FadeIn style={styles.message}>
         <IconCircle icon="trophy" size={72} />
         <View style={styles.text}>
           <AppText variant="heading" role="heading" align="center">
-            You finished {program.title}
+            {title}
           </AppText>
           <AppText align="center">
             {formatCount(progress.sessionCount, 'session')}, all yours. Well done.

@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor, within } from '@testing-library/rea
 import { useState, type ReactNode } from 'react';
 import { Modal, Text } from 'react-native';
 
+import { pressButton } from '../../test/userActions';
 import { DialogProvider, useDialog } from '../context/DialogContext';
 import { ToastProvider, useToast } from '../context/ToastContext';
 import { Button } from './Button';
@@ -26,7 +27,7 @@ function SheetWithOverlays({ onClose = () => {} }) {
   const { showToast } = useToast();
   const { confirm } = useDialog();
   return (
-    <Sheet isVisible onClose={onClose}>
+    <Sheet isVisible title="Options" onClose={onClose}>
       <Button label="Show toast" onPress={() => showToast({ message: 'Saved' })} />
       <Button
         label="Show dialog"
@@ -37,16 +38,20 @@ function SheetWithOverlays({ onClose = () => {} }) {
 }
 
 const getModal = () => screen.UNSAFE_getByType(Modal);
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 it.each([
   ['toast', 'Saved'],
   ['dialog', 'Sure?'],
-])("draws a %s once, inside the open sheet's Modal", (kind, text) => {
+])("draws a %s once, inside the open sheet's Modal", async (kind, text) => {
   render(<SheetWithOverlays />, { wrapper: Providers });
-  pressButton(`Show ${kind}`);
+  await pressButton(`Show ${kind}`);
   expect(screen.getAllByText(text, { includeHiddenElements: true })).toHaveLength(1);
   expect(within(getModal()).getByText(text)).toBeOnTheScreen();
+});
+
+it('has its title as its accessible name', () => {
+  render(<SheetWithOverlays />, { wrapper: Providers });
+  expect(getModal().props['aria-label']).toBe('Options');
 });
 
 it('asks to close on Android back', () => {
@@ -56,10 +61,10 @@ it('asks to close on Android back', () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('closes only the dialog on Android back when one is open', () => {
+it('closes only the dialog on Android back when one is open', async () => {
   const onClose = jest.fn();
   render(<SheetWithOverlays onClose={onClose} />, { wrapper: Providers });
-  pressButton('Show dialog');
+  await pressButton('Show dialog');
   fireEvent(getModal(), 'requestClose');
   expect(screen.queryByText('Sure?')).toBeNull();
   expect(onClose).not.toHaveBeenCalled();
@@ -70,26 +75,34 @@ it('presents a second sheet only after the first has closed', async () => {
     const [isFirstVisible, setIsFirstVisible] = useState(true);
     return (
       <>
-        <Sheet isVisible={isFirstVisible} onClose={() => {}}>
+        <Sheet title="First" isVisible={isFirstVisible} onClose={() => {}}>
           <Button label="Next" onPress={() => setIsFirstVisible(false)} />
         </Sheet>
-        <Sheet isVisible={!isFirstVisible} onClose={() => {}}>
-          <Text>Second</Text>
+        <Sheet title="Second" isVisible={!isFirstVisible} onClose={() => {}}>
+          <Text>Second content</Text>
         </Sheet>
       </>
     );
   }
   render(<TwoSheets />, { wrapper: Providers });
-  pressButton('Next');
+  await pressButton('Next');
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
-  expect(await screen.findByText('Second')).toBeOnTheScreen();
+  expect(await screen.findByText('Second content')).toBeOnTheScreen();
 });
 
 it('runs a menu item once the sheet has left the screen', async () => {
   const onPress = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
-  render(<MenuSheet isVisible onClose={() => {}} items={[{ label: 'Camera', onPress }]} />, {
-    wrapper: Providers,
-  });
-  pressButton('Camera');
+  render(
+    <MenuSheet
+      title="Source"
+      isVisible
+      onClose={() => {}}
+      items={[{ label: 'Camera', onPress }]}
+    />,
+    {
+      wrapper: Providers,
+    },
+  );
+  await pressButton('Camera');
   await waitFor(() => expect(onPress).toHaveReturnedWith(0));
 });

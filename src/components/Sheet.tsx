@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useVisibleDialog } from '../context/DialogContext';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useMountOrder } from '../hooks/useMountOrder';
+import { useSheetMount } from '../hooks/useSheetMount';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { DialogHost } from './DialogHost';
@@ -22,7 +23,10 @@ interface SheetProps {
   onClose: () => void;
   /** Called once the sheet has left the screen, when system UI can be presented. */
   onDismissed?: () => void;
-  title?: string;
+  /** Also the sheet's accessible name. */
+  title: string;
+  /** For content that draws `title` itself. */
+  isTitleHidden?: boolean;
   subtitle?: string;
   children: ReactNode;
   /** Fixed below the scrolling content. */
@@ -31,11 +35,10 @@ interface SheetProps {
 
 /** Sheets are presented one at a time: a second one opens when the first has closed. */
 export function Sheet({ onDismissed, ...sheetProps }: SheetProps) {
-  const [isMounted, setIsMounted] = useState(false);
-  if (sheetProps.isVisible && !isMounted) setIsMounted(true);
+  const { isMounted, unmount } = useSheetMount(sheetProps.isVisible);
 
   function handleDismissed() {
-    setIsMounted(false);
+    unmount();
     onDismissed?.();
   }
 
@@ -47,6 +50,7 @@ function MountedSheet({
   onClose,
   onDismissed,
   title,
+  isTitleHidden,
   subtitle,
   children,
   footer,
@@ -98,7 +102,7 @@ function MountedSheet({
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      aria-label={title ?? 'Details'}
+      aria-label={title}
       onRequestClose={handleCloseRequest}
     >
       <GestureHandlerRootView style={styles.root} onLayout={toggleExtraPadding}>
@@ -129,14 +133,14 @@ function MountedSheet({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {title ? (
+              {!isTitleHidden && (
                 <View style={styles.titles}>
                   <AppText variant="heading" role="heading">
                     {title}
                   </AppText>
                   {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
                 </View>
-              ) : null}
+              )}
               {children}
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}

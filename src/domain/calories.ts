@@ -1,6 +1,9 @@
 import type { Session, WorkoutLog } from './models';
+import { formatInteger } from './text';
 
 export const DEFAULT_WEIGHT_KG = 60;
+
+type CalorieFields = Pick<WorkoutLog, 'calories' | 'isCaloriesEstimated'>;
 
 export function hasCalories(session: Pick<Session, 'audience'>): boolean {
   return session.audience !== 'children';
@@ -11,7 +14,7 @@ export function calculateCalories(
   session: Pick<Session, 'audience' | 'met'>,
   weightKg: number | null,
   activeSec: number,
-): Pick<WorkoutLog, 'calories' | 'isCaloriesEstimated'> {
+): CalorieFields {
   if (!hasCalories(session)) return { calories: 0, isCaloriesEstimated: false };
   const calories = (session.met * (weightKg ?? DEFAULT_WEIGHT_KG) * activeSec) / 3600;
   // toFixed removes floating-point error, which would round 57.49999999999999 (57.5) down.
@@ -19,4 +22,9 @@ export function calculateCalories(
     calories: Math.round(Number(calories.toFixed(6))),
     isCaloriesEstimated: weightKg === null,
   };
+}
+
+export function describeCalories(fields: CalorieFields): { value: string; label: string } {
+  const label = fields.isCaloriesEstimated ? 'kcal (estimate)' : 'kcal';
+  return { value: formatInteger(fields.calories), label };
 }

@@ -10,7 +10,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { LogFields } from '../../components/LogFields';
 import { Sheet } from '../../components/Sheet';
 import { StatRow } from '../../components/StatRow';
-import { calculateCalories, hasCalories } from '../../domain/calories';
+import { calculateCalories, describeCalories, hasCalories } from '../../domain/calories';
 import { formatTimer } from '../../domain/durations';
 import {
   createLogFormSchema,
@@ -20,7 +20,6 @@ import {
 } from '../../domain/logForm';
 import type { Profile } from '../../domain/models';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/profileValidation';
-import { formatInteger } from '../../domain/text';
 import { useProfileQuery } from '../../hooks/useProfile';
 import { useRecordsQuery } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
@@ -59,6 +58,7 @@ export function SessionCompleteSheet({ onSave, onDirtyChange }: SessionCompleteS
   }
 
   const hasName = profile !== null && profile.displayName !== DEFAULT_DISPLAY_NAME;
+  const title = hasName ? `Well done, ${profile.displayName}` : 'Well done';
   const footer = (
     <View style={isLandscape ? styles.landscapeActions : styles.actions}>
       <Button
@@ -80,12 +80,18 @@ export function SessionCompleteSheet({ onSave, onDirtyChange }: SessionCompleteS
   );
 
   return (
-    <Sheet isVisible={isOpen && !isTouchLocked} onClose={controller.closePrompt} footer={footer}>
+    <Sheet
+      isVisible={isOpen && !isTouchLocked}
+      onClose={controller.closePrompt}
+      title={title}
+      isTitleHidden
+      footer={footer}
+    >
       <View style={styles.heading}>
         <IconCircle icon="checkmark" size={56} />
         <View style={styles.fill}>
           <AppText variant="heading" role="heading">
-            {hasName ? `Well done, ${profile.displayName}` : 'Well done'}
+            {title}
           </AppText>
           <AppText variant="caption">{session.title}</AppText>
         </View>
@@ -104,18 +110,10 @@ function SessionFigures({ profile }: { profile: Profile | null }) {
   const activeSec = usePlayerState(({ progress }) => Math.round(progress.activeSec));
   const logId = usePlayerState(({ progress }) => progress.logId);
   const otherLogs = useRecordsQuery('workoutLogs').data?.filter(({ id }) => id !== logId) ?? [];
-  const { calories, isCaloriesEstimated } = calculateCalories(
-    session,
-    profile?.weightKg ?? null,
-    activeSec,
-  );
 
   const stats = [{ value: formatTimer(activeSec), label: 'Active time' }];
   if (profile && !profile.hideBodyMetrics && hasCalories(session)) {
-    stats.push({
-      value: formatInteger(calories),
-      label: isCaloriesEstimated ? 'kcal (estimate)' : 'kcal',
-    });
+    stats.push(describeCalories(calculateCalories(session, profile.weightKg, activeSec)));
   }
   stats.push({ value: enUS.localize.ordinalNumber(otherLogs.length + 1), label: 'Session' });
   return <StatRow stats={stats} />;

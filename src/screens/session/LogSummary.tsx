@@ -2,30 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 
 import { SessionCard } from '../../components/SessionCard';
 import { StatRow } from '../../components/StatRow';
-import { hasCalories } from '../../domain/calories';
+import { describeCalories, hasCalories } from '../../domain/calories';
 import { formatClockTime, formatLongDate } from '../../domain/dateFormats';
 import { formatTimer } from '../../domain/durations';
 import type { WorkoutLog } from '../../domain/models';
-import { formatInteger } from '../../domain/text';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useLocale } from '../../hooks/useLocale';
 
-export function LogSummary({
-  log,
-  areCaloriesHidden,
-}: {
+interface LogSummaryProps {
   log: WorkoutLog;
   areCaloriesHidden: boolean;
-}) {
+}
+
+export function LogSummary({ log, areCaloriesHidden }: LogSummaryProps) {
   const navigation = useNavigation();
   const session = useCatalogueQuery().data?.sessionsById.get(log.sessionId);
   const { uses24HourClock } = useLocale();
 
   const showsCalories = !areCaloriesHidden && (session ? hasCalories(session) : log.calories > 0);
-  const caloriesStat = {
-    value: formatInteger(log.calories),
-    label: log.isCaloriesEstimated ? 'kcal (estimate)' : 'kcal',
-  };
   return (
     <>
       <SessionCard
@@ -36,7 +30,7 @@ export function LogSummary({
       <StatRow
         stats={[
           { value: formatTimer(log.activeSec), label: 'Active time' },
-          ...(showsCalories ? [caloriesStat] : []),
+          ...(showsCalories ? [describeCalories(log)] : []),
           { value: log.isCompleted ? 'In full' : 'In part', label: 'Done' },
         ]}
       />

@@ -10,6 +10,7 @@ import type { Session } from '../../domain/models';
 import { useNow } from '../../hooks/useNow';
 import { useProfileQuery } from '../../hooks/useProfile';
 import { useRecordsQuery } from '../../hooks/useRecords';
+import { useSheetMount } from '../../hooks/useSheetMount';
 import { sizes, spacing } from '../../theme';
 import { NoteSheet } from './NoteSheet';
 import { useSessionLogs } from './useSessionLogs';
@@ -20,8 +21,8 @@ export function NotesCard({ session }: { session: Session }) {
   const [lastLog] = useSessionLogs(session.id);
   const units = useProfileQuery().data?.units ?? 'metric';
   const now = useNow();
-  // 'closing' keeps the sheet mounted while it animates out; unmounting discards its draft.
-  const [editorState, setEditorState] = useState<'closed' | 'open' | 'closing'>('closed');
+  const [isEditing, setIsEditing] = useState(false);
+  const editor = useSheetMount(isEditing);
   if (!notes) return null;
 
   const noteText = notes.find(({ id }) => id === session.id)?.text ?? '';
@@ -46,16 +47,16 @@ export function NotesCard({ session }: { session: Session }) {
         label={noteText ? 'Edit my note' : 'Add a note'}
         variant="plain"
         color="accent"
-        onPress={() => setEditorState('open')}
+        onPress={() => setIsEditing(true)}
         style={styles.editButton}
       />
-      {editorState !== 'closed' && (
+      {editor.isMounted && (
         <NoteSheet
           session={session}
           storedText={noteText}
-          isVisible={editorState === 'open'}
-          onClose={() => setEditorState('closing')}
-          onDismissed={() => setEditorState('closed')}
+          isVisible={isEditing}
+          onClose={() => setIsEditing(false)}
+          onDismissed={editor.unmount}
         />
       )}
     </Card>
