@@ -17,7 +17,7 @@ import { formatCount } from '../domain/text';
 import { useLocale } from '../hooks/useLocale';
 import { useOfferProgramPlanRemoval } from '../hooks/usePlanRemoval';
 import { useProgramPlanningContext } from '../hooks/usePlans';
-import { usePlanPreferences, useSavePlansMutation } from '../hooks/useSavePlans';
+import { usePlanPreferences, useSavePlans } from '../hooks/useSavePlans';
 import { useSheetMount } from '../hooks/useSheetMount';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
@@ -57,7 +57,7 @@ interface ProgramFormProps extends Omit<PlanProgramSheetProps, 'program'> {
 
 function ProgramForm({ context: liveContext, preferences, ...sheetProps }: ProgramFormProps) {
   const { uses24HourClock } = useLocale();
-  const savePlans = useSavePlansMutation();
+  const savePlans = useSavePlans();
   const offerPlanRemoval = useOfferProgramPlanRemoval();
   // Saving empties the proposal, so the closing sheet keeps showing what was submitted.
   const [submittedContext, setSubmittedContext] = useState<ProgramPlanningContext | null>(null);
@@ -67,7 +67,7 @@ function ProgramForm({ context: liveContext, preferences, ...sheetProps }: Progr
   const { values, errors, setFieldValue, handleSubmit } = useFormik({
     initialValues: preferences,
     validationSchema: programPlanSchema,
-    onSubmit(schedule) {
+    async onSubmit(schedule) {
       const plans = proposeProgramPlans(schedule, { ...liveContext, now: new Date() }).map(
         ({ session, at, missedPlanId }): PlanInput => ({
           id: missedPlanId ?? randomUUID(),
@@ -79,15 +79,14 @@ function ProgramForm({ context: liveContext, preferences, ...sheetProps }: Progr
         }),
       );
       setSubmittedContext(liveContext);
-      savePlans.mutate(
-        {
-          plans,
-          isInCalendar: schedule.isInCalendar,
-          preferences: schedule,
-          successMessage: `${formatCount(plans.length, 'session')} planned`,
-        },
-        { onSuccess: sheetProps.onClose, onError: () => setSubmittedContext(null) },
-      );
+      const isSaved = await savePlans({
+        plans,
+        isInCalendar: schedule.isInCalendar,
+        preferences: schedule,
+        successMessage: `${formatCount(plans.length, 'session')} planned`,
+      });
+      if (isSaved) sheetProps.onClose();
+      else setSubmittedContext(null);
     },
   });
 

@@ -24,7 +24,7 @@ import { useLocale } from '../hooks/useLocale';
 import { useNow } from '../hooks/useNow';
 import { useIsPlanInCalendar } from '../hooks/usePlans';
 import { useRecordsQuery } from '../hooks/useRecords';
-import { usePlanPreferences, useSavePlansMutation } from '../hooks/useSavePlans';
+import { usePlanPreferences, useSavePlans } from '../hooks/useSavePlans';
 import { useSessionLocks } from '../hooks/useSessionLocks';
 import { useSheetMount } from '../hooks/useSheetMount';
 import { spacing } from '../theme';
@@ -87,7 +87,8 @@ function PlanForm(props: PlanFormProps) {
   const { uses24HourClock } = useLocale();
   const { fontScale } = useWindowDimensions();
   const { data: logs = [] } = useRecordsQuery('workoutLogs');
-  const savePlans = useSavePlansMutation();
+  const savePlans = useSavePlans();
+  const [savedDate, setSavedDate] = useState<CalendarDate | null>(null);
   // The id is fixed while the form is open, so a repeated save cannot make a second plan.
   const [planId] = useState(() => plan?.id ?? randomUUID());
   const [initialValues] = useState<PlanSlot & PlanOptions>(() => ({
@@ -99,26 +100,26 @@ function PlanForm(props: PlanFormProps) {
   const { values, errors, isSubmitting, setFieldValue, handleSubmit } = useFormik({
     initialValues,
     validationSchema: createPlanSchema(opensOn, () => new Date()),
-    onSubmit({ date, time, reminderMin, isInCalendar }, { setSubmitting }) {
+    async onSubmit({ date, time, reminderMin, isInCalendar }) {
       const at = toInstant({ date, time }).toISOString();
       const programId = plan ? plan.programId : (props.programId ?? null);
-      savePlans.mutate(
-        {
-          plans: [
-            { id: planId, sessionId: session.id, programId, at, reminderMin, status: 'planned' },
-          ],
-          isInCalendar,
-          preferences: plan ? undefined : { ...preferences, time, reminderMin, isInCalendar },
-          successMessage: `${plan ? 'Plan updated' : 'Planned'}: ${formatPlanTime(at, uses24HourClock, now)}`,
-        },
-        { onSuccess: onClose, onError: () => setSubmitting(false) },
-      );
+      const isSaved = await savePlans({
+        plans: [
+          { id: planId, sessionId: session.id, programId, at, reminderMin, status: 'planned' },
+        ],
+        isInCalendar,
+        preferences: plan ? undefined : { ...preferences, time, reminderMin, isInCalendar },
+        successMessage: `${plan ? 'Plan updated' : 'Planned'}: ${formatPlanTime(at, uses24HourClock, now)}`,
+      });
+      if (!isSaved) return;
+      setSavedDate(date);
+      onClose();
     },
   });
 
   function handleDismissed() {
     props.onDismissed();
-    if (savePlans.isSuccess) props.onSaved?.(values.date);
+    if (savedDate) props.onSaved?.(savedDate);
   }
 
   const error = errors.date ?? errors.time;
@@ -132,7 +133,13 @@ function PlanForm(props: PlanFormProps) {
       onDismissed={handleDismissed}
       title={plan ? 'Change this plan' : 'Plan this session'}
       subtitle={`${session.title} · ${formatMinutes(session.durationSec)}${lockText}`}
-      footer={<Button label="Save plan" isLoading={isSubmitting} onPress={() => handleSubmit()} />}
+      footer={
+        <Button
+          label="Save plan"
+          isLoading={isSubmitting || savedDate !== null}
+          onPress={() => handleSubmit()}
+        />
+      }
     >
       <View style={styles.slot}>
         <View style={styles.fields}>

@@ -1,43 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useDialog } from '../context/DialogContext';
 import { useToast } from '../context/ToastContext';
 import type { PlannedSession } from '../domain/models';
 import { listPendingProgramPlans } from '../domain/plans';
 import { formatCount } from '../domain/text';
 import { deletePlan } from '../services/planning/planScheduler';
+import { useAttemptSave } from './useAttemptSave';
 import { usePlanEntriesQuery, usePlanningContext } from './usePlans';
 import { useRemoveRecordsMutation } from './useRecords';
 
-/** Deletes one plan, and offers Undo in a toast. */
-export function useDeletePlanMutation() {
+/** Returns a function that deletes one plan, and offers Undo in a toast. */
+export function useDeletePlan(): (plan: PlannedSession) => Promise<boolean> {
   const context = usePlanningContext();
+  const attemptSave = useAttemptSave();
   const { showToast } = useToast();
-  const showFailure = (message: string) => showToast({ kind: 'error', message });
 
-  return useMutation({
-    mutationFn(plan: PlannedSession) {
+  return (plan) =>
+    attemptSave(async () => {
       if (!context) throw new Error('Deleting a plan requires an account and a loaded catalogue');
-      return deletePlan(context, plan);
-    },
-    onSuccess: (restorePlan) =>
+      const restorePlan = await deletePlan(context, plan);
       showToast({
         message: 'Plan deleted',
-        action: {
-          label: 'Undo',
-          onPress: () => restorePlan().catch(() => showFailure("The plan couldn't be restored.")),
-        },
-      }),
-    onError: () => showFailure("The plan couldn't be deleted. Try again."),
-  });
+        action: { label: 'Undo', onPress: () => attemptSave(restorePlan) },
+      });
+    });
 }
 
 /** Returns a function that asks whether to remove a program's pending plans, when it has any. */
 export function useOfferProgramPlanRemoval(): (programId: string) => Promise<void> {
   const { data: entries = [] } = usePlanEntriesQuery();
   const removePlans = useRemoveRecordsMutation('plannedSessions');
+  const attemptSave = useAttemptSave();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
 
   return async (programId) => {
     const planIds = listPendingProgramPlans(entries, programId).map(({ id }) => id);
@@ -50,9 +43,6 @@ export function useOfferProgramPlanRemoval(): (programId: string) => Promise<voi
       cancelLabel: 'Keep plans',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await removePlans
-      .mutateAsync(planIds)
-      .catch(() => showToast({ kind: 'error', message: "The plans couldn't be removed." }));
+    if (isConfirmed) await attemptSave(() => removePlans.mutateAsync(planIds));
   };
 }

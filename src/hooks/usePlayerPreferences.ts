@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useServices } from '../context/ServicesContext';
-import { useToast } from '../context/ToastContext';
 import type { Collection } from '../services/database/documentStore';
+import { useAttemptSave } from './useAttemptSave';
 import { useDocumentQuery } from './useDocuments';
 
-export interface PlayerPreferences {
+interface PlayerPreferences {
   isMuted: boolean;
   hasCaptions: boolean;
   hasHaptics: boolean;
@@ -24,15 +22,13 @@ const DEFAULT_PREFERENCES: PlayerPreferences = {
 
 export function usePlayerPreferences() {
   const { deviceDocuments } = useServices();
-  const { showToast } = useToast();
+  const attemptSave = useAttemptSave();
   const { data, isPending } = useDocumentQuery(PLAYER_PREFERENCES);
   const preferences = data ?? DEFAULT_PREFERENCES;
 
-  const { mutate: updatePreferences } = useMutation({
-    mutationFn: (fields: Partial<PlayerPreferences>) =>
-      deviceDocuments.put(PLAYER_PREFERENCES, { ...preferences, ...fields }),
-    onError: () => showToast({ kind: 'error', message: 'We couldn’t change that setting.' }),
-  });
+  function updatePreferences(fields: Partial<PlayerPreferences>) {
+    void attemptSave(() => deviceDocuments.put(PLAYER_PREFERENCES, { ...preferences, ...fields }));
+  }
 
   /** Muting turns on captions and haptics, which replace the coach's voice. */
   function setMuted(isMuted: boolean) {

@@ -10,7 +10,7 @@ import { getPlanTarget, type PlanEntry } from '../../domain/plans';
 import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
-import { useDeletePlanMutation } from '../../hooks/usePlanRemoval';
+import { useDeletePlan } from '../../hooks/usePlanRemoval';
 import { usePlaySession } from '../../hooks/usePlaySession';
 import { useUpdateRecordMutation } from '../../hooks/useRecords';
 
@@ -36,7 +36,7 @@ export function usePlanActions(onMoved: (date: CalendarDate) => void): {
   const attemptSave = useAttemptSave();
   const playSession = usePlaySession();
   const updatePlan = useUpdateRecordMutation('plannedSessions');
-  const deletePlan = useDeletePlanMutation();
+  const deletePlan = useDeletePlan();
   // The entry outlives `openSheet`, so that a closing sheet keeps its content.
   const [sheetEntry, setSheetEntry] = useState<PlanEntry | null>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'form' | null>(null);
@@ -57,7 +57,7 @@ export function usePlanActions(onMoved: (date: CalendarDate) => void): {
     playPlan: ({ plan, session }) => playSession(session, plan.programId ?? undefined),
     editPlan: (entry) => showSheet('form', entry),
     markDone: (entry) => setStatus(entry, 'done'),
-    deletePlan: ({ plan }) => deletePlan.mutate(plan),
+    deletePlan: ({ plan }) => deletePlan(plan),
   };
 
   function listMenuItems(entry: PlanEntry): MenuItem[] {

@@ -9,6 +9,7 @@ import { useToast } from '../../context/ToastContext';
 import { MAX_NOTE_LENGTH, noteSchema } from '../../domain/logForm';
 import type { Session } from '../../domain/models';
 import { countCodePoints } from '../../domain/text';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
 import { useRemoveRecordsMutation, useSaveRecordsMutation } from '../../hooks/useRecords';
 
@@ -32,20 +33,21 @@ export function NoteSheet({
 }: NoteSheetProps) {
   const saveNotes = useSaveRecordsMutation('sessionNotes');
   const removeNotes = useRemoveRecordsMutation('sessionNotes');
+  const attemptSave = useAttemptSave();
   const { showToast } = useToast();
   const [initialValues] = useState({ text: storedText });
 
   async function saveNote(values: { text: string }) {
     const text = values.text.trim();
     if (text === initialValues.text) return onClose();
-    try {
-      if (text) await saveNotes.mutateAsync([{ id: session.id, text }]);
-      else await removeNotes.mutateAsync([session.id]);
-      showToast({ message: text ? 'Note saved' : 'Note removed' });
-      onClose();
-    } catch {
-      showToast({ kind: 'error', message: "We couldn't save your note. Please try again." });
-    }
+    const isSaved = await attemptSave(() =>
+      text
+        ? saveNotes.mutateAsync([{ id: session.id, text }])
+        : removeNotes.mutateAsync([session.id]),
+    );
+    if (!isSaved) return;
+    showToast({ message: text ? 'Note saved' : 'Note removed' });
+    onClose();
   }
 
   const form = useFormik({

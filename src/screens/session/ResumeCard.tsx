@@ -8,6 +8,7 @@ import { useToast } from '../../context/ToastContext';
 import { formatTimer } from '../../domain/durations';
 import type { Session } from '../../domain/models';
 import { getRemainingSec } from '../../domain/playback';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useCloseResumeStateMutation, useResumeState } from '../../hooks/useResumeState';
 import { spacing } from '../../theme';
 
@@ -15,14 +16,14 @@ import { spacing } from '../../theme';
 export function ResumeCard({ session }: { session: Session }) {
   const resumeState = useResumeState(session.id);
   const closeResumeState = useCloseResumeStateMutation();
+  const attemptSave = useAttemptSave();
   const { showToast } = useToast();
   if (!resumeState || !session.published) return null;
 
-  const startOver = () =>
-    closeResumeState.mutateAsync(resumeState).then(
-      () => showToast({ message: 'Ready to play from the start' }),
-      () => showToast({ kind: 'error', message: "We couldn't start over. Please try again." }),
-    );
+  const startOver = async () => {
+    const isSaved = await attemptSave(() => closeResumeState.mutateAsync(resumeState));
+    if (isSaved) showToast({ message: 'Ready to play from the start' });
+  };
 
   return (
     <Card style={styles.card}>

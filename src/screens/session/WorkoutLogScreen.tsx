@@ -20,6 +20,7 @@ import {
   type LogFormValues,
 } from '../../domain/logForm';
 import type { Profile, WorkoutLog } from '../../domain/models';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useProfileQuery } from '../../hooks/useProfile';
 import {
@@ -69,6 +70,7 @@ function LogForm({ log, profile: { units, hideBodyMetrics } }: LogFormProps) {
   const saveLogs = useSaveRecordsMutation('workoutLogs');
   const removeLogs = useRemoveRecordsMutation('workoutLogs');
   const latestLog = useRecordsQuery('workoutLogs').data?.find(({ id }) => id === log.id) ?? log;
+  const attemptSave = useAttemptSave();
   const { confirm } = useDialog();
   const { showToast } = useToast();
 
@@ -79,20 +81,16 @@ function LogForm({ log, profile: { units, hideBodyMetrics } }: LogFormProps) {
   });
   const { allowLeaving } = useDiscardGuard(form.dirty);
 
-  async function leaveAfterWrite(write: Promise<void>, successMessage: string) {
-    try {
-      await write;
-      showToast({ message: successMessage });
-      allowLeaving();
-      navigation.goBack();
-    } catch {
-      showToast({ kind: 'error', message: "We couldn't save that change. Please try again." });
-    }
+  async function leaveAfterWrite(write: () => Promise<void>, successMessage: string) {
+    if (!(await attemptSave(write))) return;
+    showToast({ message: successMessage });
+    allowLeaving();
+    navigation.goBack();
   }
 
   function saveLog(values: LogFormValues) {
     const editedLog = { ...latestLog, ...parseLogFormValues(values, units, log) };
-    return leaveAfterWrite(saveLogs.mutateAsync([editedLog]), 'Changes saved');
+    return leaveAfterWrite(() => saveLogs.mutateAsync([editedLog]), 'Changes saved');
   }
 
   async function deleteLog() {
@@ -103,7 +101,7 @@ function LogForm({ log, profile: { units, hideBodyMetrics } }: LogFormProps) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await leaveAfterWrite(removeLogs.mutateAsync([log.id]), 'Entry deleted');
+    if (isConfirmed) await leaveAfterWrite(() => removeLogs.mutateAsync([log.id]), 'Entry deleted');
   }
 
   return (
