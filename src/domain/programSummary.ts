@@ -81,6 +81,10 @@ export function endsWithStageChange(program: Program, stageName: StageName): boo
   );
 }
 
+export function isWeekLocked({ currentWeek }: ProgramSummary, week: number): boolean {
+  return currentWeek !== null && week > currentWeek;
+}
+
 export function countCompletedInWeek({ sessions }: ProgramWeek, progress: ProgramProgress): number {
   return sessions.filter(({ id }) => progress.completedSessionIds.has(id)).length;
 }

@@ -82,7 +82,7 @@ export function ProgramDetail({ data, summary }: { data: ProgramsData; summary: 
           icon="calendar-outline"
           label="Plan my program"
           size={sizes.button}
-          onPress={() => setOpenSheet('plan')}
+          onPress={() => (hasAccess ? setOpenSheet('plan') : navigation.navigate('Paywall'))}
           style={styles.planButton}
         />
         <Button
@@ -109,11 +109,7 @@ export function ProgramDetail({ data, summary }: { data: ProgramsData; summary: 
       isFullBleed
       isHeaderOpaque={isPastHero}
       header={
-        <ScreenHeader
-          isOverImage
-          title={isPastHero ? program.title : undefined}
-          right={state === 'active' && menuButton}
-        />
+        <ScreenHeader isOverImage title={program.title} right={state === 'active' && menuButton} />
       }
       footer={<PinnedActions direction="row">{actions}</PinnedActions>}
     >

@@ -124,6 +124,15 @@ test('asks for the due date before starting the pregnancy program from another s
   await waitFor(() => expect(phone.server.records.list('stages')).toMatchObject([WEEK_20]));
 });
 
+test('opens the Paywall when a lapsed member plans her program', async () => {
+  const entitlement = { status: 'expired', isTrialAvailable: false } as const;
+  await renderApp({ ...STEPS, entitlement, records: buildProgramRecords('steps') });
+
+  await pressButton('Plan my program');
+
+  expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+});
+
 test('says when a program no longer exists', async () => {
   await renderApp({ ...CATALOGUE, path: 'programs/removed' });
 

@@ -9,7 +9,11 @@ import { formatShortDate } from '../../domain/dateFormats';
 import { ACTIVITY_LABELS, formatEquipment } from '../../domain/labels';
 import type { Session } from '../../domain/models';
 import type { ProgramWeek } from '../../domain/programProgress';
-import { countCompletedInWeek, type ProgramSummary } from '../../domain/programSummary';
+import {
+  countCompletedInWeek,
+  isWeekLocked,
+  type ProgramSummary,
+} from '../../domain/programSummary';
 import type { RecommendationContext } from '../../domain/recommendations';
 import { getWeekOpeningDate } from '../../domain/stageWeeks';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
@@ -40,8 +44,7 @@ export function ProgramSessionList({
 
   function describeWeek(programWeek: ProgramWeek): string {
     const { week, sessions } = programWeek;
-    const isLocked = currentWeek !== null && week > currentWeek;
-    const openingDate = isLocked && stage && getWeekOpeningDate(stage, week);
+    const openingDate = isWeekLocked(summary, week) && stage && getWeekOpeningDate(stage, week);
     if (openingDate) return `Opens on ${formatShortDate(openingDate, now)}`;
     const parts = [
       week === currentWeek && 'This week',

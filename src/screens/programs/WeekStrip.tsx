@@ -3,7 +3,11 @@ import { type ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { countCompletedInWeek, type ProgramSummary } from '../../domain/programSummary';
+import {
+  countCompletedInWeek,
+  isWeekLocked,
+  type ProgramSummary,
+} from '../../domain/programSummary';
 
 interface WeekStripProps {
   summary: ProgramSummary;
@@ -12,7 +16,7 @@ interface WeekStripProps {
 }
 
 export function WeekStrip({ summary, selectedWeek, onSelect }: WeekStripProps) {
-  const { weeks, progress, currentWeek } = summary;
+  const { weeks, progress } = summary;
   const scrollRef = useRef<ScrollView>(null);
   const windowWidth = useWindowDimensions().width;
   const [chipCenters, setChipCenters] = useState<Record<number, number>>({});
@@ -29,7 +33,7 @@ export function WeekStrip({ summary, selectedWeek, onSelect }: WeekStripProps) {
       <ChipRow scrollRef={scrollRef}>
         {weeks.map((programWeek) => {
           const { week, sessions } = programWeek;
-          const isLocked = currentWeek !== null && week > currentWeek;
+          const isLocked = isWeekLocked(summary, week);
           const isCompleted = countCompletedInWeek(programWeek, progress) === sessions.length;
           const labelParts = [
             `Week ${week}`,
