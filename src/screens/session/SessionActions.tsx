@@ -30,7 +30,6 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
   const isNarrowScreen = useIsNarrowScreen();
   const isLocked = needsSubscription || unavailableReason !== null;
   const [isPlanSheetVisible, setIsPlanSheetVisible] = useState(false);
-  if (!session.published) return null;
 
   function openPlanSheet() {
     if (needsSubscription) navigation.navigate('Paywall');

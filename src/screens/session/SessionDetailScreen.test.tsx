@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildSession, buildWorkoutLog } from '../../../test/builders';
 import { launchApp, renderApp } from '../../../test/renderApp';
 import { createTestPhone } from '../../../test/testPhone';
+import { fillField, pressButton } from '../../../test/userActions';
 import { createProgress, moveProgress } from '../../domain/playback';
 import { RESUME_STATES } from '../../services/playback/resumeStates';
 
@@ -18,11 +19,9 @@ const renderDetail = (options = {}) =>
   renderApp({ path: 'sessions/session', sessions: [session], ...options });
 
 async function typeNote(text: string) {
-  fireEvent.press(await screen.findByRole('button', { name: /^(Add a|Edit my) note$/ }));
-  fireEvent.changeText(await screen.findByLabelText('Personal note'), text);
+  await pressButton(/^(Add a|Edit my) note$/);
+  await fillField('Personal note', text);
 }
-
-const pressSave = () => fireEvent.press(screen.getByRole('button', { name: 'Save note' }));
 
 it("shows the coach's qualifications", async () => {
   await renderDetail();
@@ -38,7 +37,7 @@ it('lists every exercise with its length after See all', async () => {
     cue: '',
   }));
   await renderDetail({ chaptersBySessionId: { session: chapters } });
-  fireEvent.press(await screen.findByRole('button', { name: 'See all' }));
+  await pressButton('See all');
   expect(screen.getByText('Move 4')).toBeOnTheScreen();
   expect(screen.getByText('01:30')).toBeOnTheScreen();
 });
@@ -61,7 +60,7 @@ it('shows what was recorded last time', async () => {
 it('saves a trimmed personal note', async () => {
   const phone = await renderDetail();
   await typeNote(' Knees bent ');
-  pressSave();
+  await pressButton('Save note');
   await waitFor(() =>
     expect(phone.server.records.list('sessionNotes')).toMatchObject([
       { id: 'session', text: 'Knees bent' },
@@ -72,7 +71,7 @@ it('saves a trimmed personal note', async () => {
 it('deletes the personal note when it is saved empty', async () => {
   const phone = await renderDetail({ records: { sessionNotes: [storedNote] } });
   await typeNote(' ');
-  pressSave();
+  await pressButton('Save note');
   await waitFor(() => expect(phone.server.records.list('sessionNotes')).toEqual([]));
 });
 
@@ -85,8 +84,8 @@ it('names the limit for a note of 501 characters', async () => {
 it('keeps a typed note when the user declines to discard it', async () => {
   await renderDetail();
   await typeNote('Knees bent');
-  fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+  await pressButton('Dismiss');
+  await pressButton('Keep editing');
   expect(await screen.findByLabelText('Personal note')).toHaveDisplayValue('Knees bent');
 });
 
@@ -104,7 +103,7 @@ it('explains a link to an unknown session', async () => {
 it('opens the plan sheet', async () => {
   await renderDetail();
   await screen.findByText('Your notes');
-  fireEvent.press(screen.getByRole('button', { name: 'Plan' }));
+  await pressButton('Plan');
   expect(await screen.findByText('Plan this session')).toBeOnTheScreen();
 });
 
@@ -125,7 +124,7 @@ describe('an unfinished session', () => {
 
   it('offers Play again after Start over', async () => {
     await renderUnfinishedSession();
-    fireEvent.press(screen.getByRole('button', { name: 'Start over' }));
+    await pressButton('Start over');
     expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 });

@@ -119,7 +119,9 @@ function SessionDetail({ session, programId, commentCount }: SessionDetailProps)
         </HeroImage>
       }
       footer={
-        <SessionActions session={session} programId={programId} commentCount={commentCount} />
+        session.published && (
+          <SessionActions session={session} programId={programId} commentCount={commentCount} />
+        )
       }
       refreshControl={<PullToRefresh isFullBleed onRefresh={refreshAll} />}
     >
