@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import type { Session } from '../src/domain/models';
 import { RESUME_STATES } from '../src/services/playback/resumeStates';
@@ -7,6 +7,7 @@ import { buildSession } from './builders';
 import { getVideoPlayer, type FakeVideoPlayer } from './fakeVideo';
 import { launchApp } from './renderApp';
 import { createTestPhone, type TestPhoneOptions } from './testPhone';
+import { pressButton } from './userActions';
 
 export const PLAYER_SESSION = buildSession({
   id: 'legs',
@@ -20,10 +21,6 @@ const CHAPTERS = [
   { startSec: 100, exerciseName: 'Squat', cue: 'Weight in your heels.' },
   { startSec: 700, exerciseName: 'Lunge', cue: 'Knee over ankle.' },
 ];
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Waits until the app has created a video player, and finishes its loading. */
 export async function loadVideo(): Promise<FakeVideoPlayer> {

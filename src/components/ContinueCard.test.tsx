@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
-import { loadVideo, PLAYER_SESSION, pressButton } from '../../test/playerScreen';
+import { loadVideo, PLAYER_SESSION } from '../../test/playerScreen';
 import { launchApp } from '../../test/renderApp';
 import { createTestPhone } from '../../test/testPhone';
+import { pressButton } from '../../test/userActions';
 import { createProgress, moveProgress } from '../domain/playback';
 import { RESUME_STATES } from '../services/playback/resumeStates';
 

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { Profiler, type FunctionComponent } from 'react';
 import { Dimensions, Platform } from 'react-native';
 
 import { buildErrorReply } from '../../../dev/fakeServer/router';
 import { getVideoPlayer } from '../../../test/fakeVideo';
-import { loadVideo, openPlayer, playFor, pressButton } from '../../../test/playerScreen';
+import { loadVideo, openPlayer, playFor } from '../../../test/playerScreen';
+import { pressButton } from '../../../test/userActions';
 
 const initialWindow = Dimensions.get('window');
 const findTimer = (name: string) => screen.findByRole('timer', { name });
@@ -57,6 +59,58 @@ describe('guidance', () => {
 
     expect(await screen.findByText('Regular, painful contractions')).toBeOnTheScreen();
     expect(player.playing).toBe(false);
+  });
+});
+
+describe('a playback tick', () => {
+  /** Every part of the Player. None is memoized, so a render of their parents also renders them. */
+  const PART_MODULES: Record<string, FunctionComponent>[] = [
+    require('./CueCaption'),
+    require('./CurrentExercise'),
+    require('./ExerciseFeedback'),
+    require('./PlaybackNotice'),
+    require('./PlayerButtons'),
+    require('./PlayerSheets'),
+    require('./SeekBar'),
+    require('./SessionCompleteSheet'),
+    require('./SessionTimer'),
+    require('./VideoStage'),
+  ];
+  const renderedNames = new Set<string>();
+  let spies: jest.SpyInstance[] = [];
+
+  function profileComponent(
+    partModule: Record<string, FunctionComponent>,
+    name: string,
+    Part: FunctionComponent,
+  ) {
+    return jest.spyOn(partModule, name).mockImplementation((props) => (
+      <Profiler id={name} onRender={() => renderedNames.add(name)}>
+        <Part {...props} />
+      </Profiler>
+    ));
+  }
+
+  beforeEach(() => {
+    spies = PART_MODULES.flatMap((partModule) =>
+      Object.entries(partModule).map(([name, Part]) => profileComponent(partModule, name, Part)),
+    );
+  });
+  afterEach(() => spies.forEach((spy) => spy.mockRestore()));
+
+  it.each([
+    ['portrait', { width: 390, height: 844 }],
+    ['landscape', { width: 844, height: 390 }],
+  ])('renders only the exercise, the seek bar and the timers in %s', async (_name, size) => {
+    Dimensions.set({ window: { ...initialWindow, ...size } });
+    await openPlayer();
+    const player = await loadVideo();
+    await screen.findByText('Next: Squat');
+    renderedNames.clear();
+
+    playFor(player, 1);
+
+    expect([...renderedNames].sort()).toEqual(['CurrentExercise', 'SeekBar', 'SessionTimer']);
   });
 });
 

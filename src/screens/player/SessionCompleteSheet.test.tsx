@@ -1,17 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getVideoPlayer } from '../../../test/fakeVideo';
-import {
-  loadVideo,
-  openPlayer,
-  PLAYER_SESSION,
-  playFor,
-  pressButton,
-} from '../../../test/playerScreen';
+import { loadVideo, openPlayer, PLAYER_SESSION, playFor } from '../../../test/playerScreen';
+import { fillField, pressButton } from '../../../test/userActions';
 import { createProgress, moveProgress } from '../../domain/playback';
 import { RESUME_STATES } from '../../services/playback/resumeStates';
 
 const waitUntilClosed = () => waitFor(() => expect(getVideoPlayer()).toBeNull());
+
+const buildResumeState = (playedSec: number) =>
+  moveProgress(createProgress(PLAYER_SESSION, null, 'log', new Date()), playedSec, playedSec);
 
 async function finishAfter(activeSec: number, options?: Parameters<typeof openPlayer>[0]) {
   const phone = await openPlayer(options);
@@ -77,6 +75,19 @@ describe('Session Complete', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('asks before discarding a note when the resumed video has not loaded', async () => {
+    await openPlayer({ resumeState: buildResumeState(90) });
+    await waitFor(() => expect(getVideoPlayer()).not.toBeNull());
+    await pressButton('Finish');
+    await fillField('Note', 'Felt strong');
+    await pressButton('Keep going');
+    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+
+    await pressButton('Close player');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('says that a session under a minute is too short to record', async () => {
     const { listLogs } = await finishAfter(59);
 
@@ -117,11 +128,7 @@ describe('leaving early', () => {
   });
 
   it('keeps the stored position when the video had not loaded', async () => {
-    const resumeState = moveProgress(
-      createProgress(PLAYER_SESSION, null, 'log', new Date()),
-      40,
-      40,
-    );
+    const resumeState = buildResumeState(40);
     const { account } = await openPlayer({ resumeState });
     await waitFor(() => expect(getVideoPlayer()).not.toBeNull());
 

@@ -27,9 +27,9 @@ export function usePlayerExit(controller: PlaybackController, isTouchLocked: boo
 
   /** Resolves with false when the user stays. */
   async function prepareToLeave(): Promise<boolean> {
+    if (!(await confirmDiscard())) return false;
     const { progress, hasLoaded, isPaused } = controller.getState();
     if (!hasLoaded) return true;
-    if (!(await confirmDiscard())) return false;
     if (progress.isCompleted || !isLoggable(progress)) {
       await saveRun();
       return true;
