@@ -6,25 +6,10 @@ import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import { toCalendarDate } from '../domain/calendarDates';
 import { formatCount } from '../domain/text';
-import type { Account } from '../services/account/account';
+import { describeUnsentCounts, sumUnsentCounts, type UnsentCounts } from '../domain/unsentChanges';
+import { flushQueuedWrites } from '../services/account/queuedWrites';
 import { deleteAccount, fetchUser, type AccountDeletionRequest } from '../services/api/accountApi';
-import type { AppServices } from '../services/appServices';
-import { countQueuedPhotos, uploadQueuedPhotos } from '../services/photos/photoQueue';
 import { logResumeState, RESUME_STATES } from '../services/playback/resumeStates';
-
-/** Sends the photos also when the records fail, and rejects when either does. */
-async function sendQueuedWrites(services: AppServices, account: Account): Promise<void> {
-  try {
-    await account.sync.synchronize();
-  } finally {
-    await uploadQueuedPhotos(services, account);
-  }
-}
-
-async function countUnsentWrites(account: Account): Promise<number> {
-  const { queuedCount, rejections } = await account.sync.getQueueSummary();
-  return queuedCount + rejections.length + (await countQueuedPhotos(account));
-}
 
 /** Logs unfinished sessions and sends queued writes first, and asks before discarding any. */
 export function useSignOutMutation() {
@@ -57,22 +42,38 @@ export function useSignOutMutation() {
       for (const progress of await account.documents.list(RESUME_STATES)) {
         await logResumeState(account, progress);
       }
-      // A failure to send shows in the count below.
-      await sendQueuedWrites(services, account).catch(() => undefined);
-      const unsentCount = await countUnsentWrites(account);
+      const unsentCount = sumUnsentCounts(await flushQueuedWrites(services, account));
       if (unsentCount === 0 || (await confirmLoss(unsentCount))) await services.auth.signOut();
     },
     onError: showError,
   });
 }
 
+/** Sends queued writes first. The archive is the server's, so it lacks any that remain unsent. */
 export function useExportMutation() {
   const services = useServices();
   const account = useRequiredAccount();
+  const { confirm } = useDialog();
   const { showError } = useToast();
+
+  async function confirmIncompleteExport(unsentCounts: UnsentCounts) {
+    // An unreachable server fails here, before the user is offered an export that cannot start.
+    await fetchUser(account.client);
+    return confirm({
+      title: 'Your copy won’t be complete',
+      message: `It will leave out what hasn’t reached your account yet: ${describeUnsentCounts(unsentCounts)}. Nothing is removed from this phone.`,
+      icon: 'cloud-offline-outline',
+      tone: 'warning',
+      confirmLabel: 'Export the rest',
+      cancelLabel: 'Not now',
+    });
+  }
+
   return useMutation({
     async mutationFn() {
-      await sendQueuedWrites(services, account);
+      const unsentCounts = await flushQueuedWrites(services, account);
+      const isComplete = sumUnsentCounts(unsentCounts) === 0;
+      if (!isComplete && !(await confirmIncompleteExport(unsentCounts))) return;
       // The download bypasses axios, so this request refreshes an expired access token first.
       await fetchUser(account.client);
       await services.fileSharing.shareArchive({

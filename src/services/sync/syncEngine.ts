@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { SyncChanges, SyncRequest, SyncResponse } from '../../domain/models';
 import type { RecordType, RecordVersion } from '../../domain/records';
+import type { UnsentCounts } from '../../domain/unsentChanges';
 import { isPayloadRefusal } from '../api/apiError';
 import type { Database } from '../database/database';
 import { upsertVersions, type TypedVersion } from '../database/recordRows';
@@ -9,6 +10,7 @@ import type { RecordChange } from '../database/recordStore';
 import type { Emitter } from '../emitter';
 import {
   applySyncResponse,
+  countUnsentRecords,
   getQueueSummary,
   getSyncState,
   listQueuedVersions,
@@ -28,6 +30,7 @@ export interface SyncEngine {
   hasSynced(): Promise<boolean>;
   getCursor(): Promise<number>;
   getQueueSummary(): Promise<QueueSummary>;
+  countUnsentRecords(): Promise<UnsentCounts>;
 }
 
 export function createSyncEngine(
@@ -80,6 +83,7 @@ export function createSyncEngine(
     hasSynced: async () => (await getSyncState(database)).syncEpoch !== null,
     getCursor: async () => (await getSyncState(database)).cursor,
     getQueueSummary: () => getQueueSummary(database),
+    countUnsentRecords: () => countUnsentRecords(database),
   };
 }
 

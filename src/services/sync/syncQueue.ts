@@ -1,5 +1,6 @@
 import type { SyncResponse } from '../../domain/models';
 import type { RecordRejection, RecordType, RecordVersion } from '../../domain/records';
+import type { UnsentCounts } from '../../domain/unsentChanges';
 import type { Database } from '../database/database';
 import { upsertVersions, type TypedVersion } from '../database/recordRows';
 import type { SqlExecutor } from '../device/sqlDriver';
@@ -52,6 +53,17 @@ export async function getQueueSummary(database: Database): Promise<QueueSummary>
       fieldErrors: JSON.parse(errors),
     })),
   };
+}
+
+/** Counts the queued records, and the rejected ones that are not deleted. */
+export async function countUnsentRecords(database: Database): Promise<UnsentCounts> {
+  const rows = await database.selectAll<{ type: RecordType; recordCount: number }>(
+    `SELECT type, count(*) AS recordCount FROM records
+     WHERE sync_status = 'queued' OR (sync_status = 'rejected' AND NOT is_deleted)
+     GROUP BY type`,
+    [],
+  );
+  return Object.fromEntries(rows.map(({ type, recordCount }) => [type, recordCount]));
 }
 
 /** Restarts from cursor 0 and queues every synced record, for a server restored from a backup. */
