@@ -124,7 +124,7 @@ export function usePostCommentMutation(sessionId: string) {
   return useMutation({
     async mutationFn(draft: CommentDraft) {
       // A new display name may still be queued, and must reach the server before the comment.
-      if ((await sync.getQueueSummary()).queuedCount > 0) await sync.synchronize();
+      if ((await sync.countUnsentRecords()).profiles) await sync.synchronize();
       return postComment(client, sessionId, draft);
     },
     onSuccess: (posted) =>

@@ -11,6 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { useRequiredAccount } from '../../context/AuthContext';
 import type { Comment } from '../../domain/models';
 import type { CommentThread } from '../../hooks/useComments';
@@ -30,7 +31,7 @@ interface CommentListProps {
   thread: CommentThread;
 }
 
-/** The list is inverted: offset 0 is the newest comment, at the bottom. */
+/** The list is inverted: the newest comment and the refresh control are at offset 0, the bottom. */
 export function CommentList({ sessionId, thread }: CommentListProps) {
   const { user } = useRequiredAccount();
   const isOnline = useIsOnline();
@@ -99,6 +100,7 @@ export function CommentList({ sessionId, thread }: CommentListProps) {
             />
           ) : null
         }
+        refreshControl={<PullToRefresh onRefresh={thread.refresh} />}
         initialNumToRender={12}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

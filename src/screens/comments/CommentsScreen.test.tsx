@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildErrorReply } from '../../../dev/fakeServer/router';
 import { buildSession } from '../../../test/builders';
@@ -82,6 +83,19 @@ describe('reading', () => {
 
     phone.comments.push(buildComment({ text: 'Missed' }));
     act(() => phone.server.publishEvent({ type: 'ready' }));
+
+    expect(await screen.findByText('Missed')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['an empty thread', 0, 'No comments yet'],
+    ['a thread with comments', 1, 'Note 1'],
+  ])('pulling refreshes %s', async (_description, commentCount, loadedText) => {
+    const phone = await renderThread({ comments: buildNotes(commentCount) });
+    await screen.findByText(loadedText);
+    phone.comments.push(buildComment({ text: 'Missed' }));
+
+    await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
 
     expect(await screen.findByText('Missed')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { VisitorState } from '../../components/VisitorState';
@@ -66,7 +67,11 @@ function MemberThread({ sessionId }: { sessionId: string }) {
       {hasComments ? (
         <CommentList sessionId={sessionId} thread={thread} />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.placeholder}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<PullToRefresh onRefresh={thread.refresh} />}
+          contentContainerStyle={styles.placeholder}
+        >
           <ThreadPlaceholder thread={thread} />
         </ScrollView>
       )}

@@ -140,3 +140,14 @@ test('nothing is posted while the new name cannot sync', async () => {
   await screen.findByText(/We can't reach Fernwell/);
   expect(comments).toEqual([]);
 });
+
+test('a note that cannot sync does not block a post', async () => {
+  const phone = await createThreadPhone();
+  await phone.account.records.save('sessionNotes', [{ id: SESSION_ID, text: '6 kg' }]);
+  phone.server.addRoute('POST /sync', () => buildErrorReply(500, 'server_error'));
+  launchApp(phone, THREAD_PATH);
+
+  await postText('Hello');
+
+  await waitFor(() => expect(phone.comments).toMatchObject([{ text: 'Hello' }]));
+});
