@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { requireAccount, useAccount } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 import type { Offer } from '../domain/models';
 import { fetchOffer } from '../services/api/billingApi';
 import type { Collection } from '../services/database/documentStore';
@@ -33,4 +34,11 @@ export function useBillingMutation() {
       return entitlement;
     },
   });
+}
+
+/** Returns a function that opens the store's subscription page, with a toast on failure. */
+export function useOpenSubscriptionManagement(): () => void {
+  const billing = useBillingMutation();
+  const { showError } = useToast();
+  return () => billing.mutate('openManagement', { onError: showError });
 }

@@ -13,13 +13,13 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { useDialog } from '../../context/DialogContext';
 import { currentPasswordFormSchema } from '../../domain/authForms';
 import { useDeleteAccountMutation, useExportMutation } from '../../hooks/useAccountActions';
-import { useBillingMutation } from '../../hooks/useBilling';
+import { useOpenSubscriptionManagement } from '../../hooks/useBilling';
 
 export function DeleteAccountScreen() {
   const { confirm } = useDialog();
   const deleteAccount = useDeleteAccountMutation();
   const exportData = useExportMutation();
-  const billing = useBillingMutation();
+  const openManagement = useOpenSubscriptionManagement();
 
   const confirmDeletion = () =>
     confirm({
@@ -66,7 +66,7 @@ export function DeleteAccountScreen() {
               icon="card"
               label="Cancel your subscription"
               description="Deleting your account doesn't stop store billing. Cancel it separately."
-              onPress={() => billing.mutate('openManagement')}
+              onPress={openManagement}
             />
             <SettingsRow
               icon="download"

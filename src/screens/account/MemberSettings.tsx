@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { RecordsPlaceholder } from '../../components/RecordsPlaceholder';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { SkeletonList } from '../../components/Skeleton';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useRequiredAccount } from '../../context/AuthContext';
-import { useToast } from '../../context/ToastContext';
 import { LENGTH_UNITS, WEIGHT_UNITS } from '../../domain/units';
 import { useExportMutation, useSignOutMutation } from '../../hooks/useAccountActions';
-import { useBillingMutation } from '../../hooks/useBilling';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
+import { useOpenSubscriptionManagement } from '../../hooks/useBilling';
 import { useEntitlementQuery } from '../../hooks/useEntitlement';
 import { useProfileQuery, useStageQuery } from '../../hooks/useProfile';
 import { useUpdateRecordMutation } from '../../hooks/useRecords';
@@ -18,18 +18,19 @@ import { ProfileHeader } from './ProfileHeader';
 export function MemberSettings() {
   const navigation = useNavigation();
   const { user } = useRequiredAccount();
-  const { showError } = useToast();
-  const { data: profile } = useProfileQuery();
-  const { data: stage } = useStageQuery();
+  const attemptSave = useAttemptSave();
+  const profileQuery = useProfileQuery();
+  const stageQuery = useStageQuery();
   const { data: entitlement } = useEntitlementQuery();
   const updateProfile = useUpdateRecordMutation('profiles');
-  const billing = useBillingMutation();
+  const openManagement = useOpenSubscriptionManagement();
   const exportData = useExportMutation();
   const signOut = useSignOutMutation();
 
-  if (!profile || !stage) return <SkeletonList />;
+  const profile = profileQuery.data;
+  const stage = stageQuery.data;
+  if (!profile || !stage) return <RecordsPlaceholder queries={[profileQuery, stageQuery]} />;
 
-  const openManagement = () => billing.mutate('openManagement', { onError: showError });
   const editProfile = () => navigation.navigate('EditProfile');
 
   return (
@@ -68,7 +69,7 @@ export function MemberSettings() {
           label="Hide weight and calories"
           value={profile.hideBodyMetrics}
           onChange={(hideBodyMetrics) =>
-            updateProfile.mutate({ id: profile.id, hideBodyMetrics }, { onError: showError })
+            attemptSave(() => updateProfile.mutateAsync({ id: profile.id, hideBodyMetrics }))
           }
         />
         <SettingsRow

@@ -1,4 +1,4 @@
-import { useField } from 'formik';
+import { useField, useFormikContext } from 'formik';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,6 +11,7 @@ const DIGIT_INDEXES = Array.from({ length: RESET_CODE_LENGTH }, (_, index) => in
 /** One transparent input over a box for each digit, so that paste and autofill work. */
 export function CodeField() {
   const [{ value }, { touched, error }, { setValue }] = useField<string>('code');
+  const { submitForm } = useFormikContext();
   const shownError = touched ? error : undefined;
   return (
     <View style={styles.field}>
@@ -41,6 +42,8 @@ export function CodeField() {
           caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
           keyboardAppearance="dark"
           style={styles.input}
         />

@@ -6,6 +6,7 @@ import { HeroImage } from '../../components/HeroImage';
 import { Logo } from '../../components/Logo';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useBottomInset } from '../../hooks/useBottomClearance';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
@@ -14,7 +15,8 @@ const CONTENT_HEIGHT = 346;
 const MIN_HERO_RATIO = 0.36;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
-  const { height, width, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const contentHeight = CONTENT_HEIGHT * Math.max(fontScale, 1) + useBottomInset();
   return (
     <ScrollScreen
@@ -29,7 +31,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
       contentStyle={styles.content}
     >
       <View style={styles.group}>
-        <AppText variant={width < 360 ? 'heading' : 'display'} role="heading" align="center">
+        <AppText variant={isNarrow ? 'heading' : 'display'} role="heading" align="center">
           {'Feel strong at every\nstage of motherhood'}
         </AppText>
         <AppText color="muted" align="center">

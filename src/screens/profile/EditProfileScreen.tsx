@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 
+import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SettingsGroup } from '../../components/SettingsGroup';
@@ -20,7 +21,6 @@ import { formatQuantity, WEIGHT_UNITS } from '../../domain/units';
 import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useUpdateRecordMutation } from '../../hooks/useRecords';
-import { FormScreen } from './FormScreen';
 import { MemberRecords, type MemberRecordsProps } from './MemberRecords';
 
 const TITLE = 'Edit profile';

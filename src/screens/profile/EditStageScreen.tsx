@@ -4,13 +4,13 @@ import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { FormScreen } from '../../components/FormScreen';
 import { StagePicker } from '../../components/StagePicker';
 import { useToast } from '../../context/ToastContext';
 import { createStageFormSchema, toStageFormValues } from '../../domain/stageForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useNow } from '../../hooks/useNow';
 import { useSaveStage } from '../../hooks/useSaveStage';
-import { FormScreen } from './FormScreen';
 import { MemberRecords, type MemberRecordsProps } from './MemberRecords';
 
 const TITLE = 'Where are you today?';

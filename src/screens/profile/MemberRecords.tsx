@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '../../components/ErrorState';
+import { RecordsPlaceholder } from '../../components/RecordsPlaceholder';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import type { Profile, Stage } from '../../domain/models';
 import { useProfileQuery, useStageQuery } from '../../hooks/useProfile';
 
@@ -26,18 +25,7 @@ export function MemberRecords({ title, children }: Props) {
   }
   return (
     <ScrollScreen header={<ScreenHeader title={title} />}>
-      {profileQuery.isError || stageQuery.isError ? (
-        <ErrorState
-          message="Please try again."
-          onRetry={() => Promise.all([profileQuery.refetch(), stageQuery.refetch()])}
-        />
-      ) : (
-        <SkeletonGroup>
-          <Skeleton height={96} />
-          <Skeleton height={52} />
-          <Skeleton height={52} />
-        </SkeletonGroup>
-      )}
+      <RecordsPlaceholder queries={[profileQuery, stageQuery]} />
     </ScrollScreen>
   );
 }

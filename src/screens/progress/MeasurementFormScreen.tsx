@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
+import { RecordsPlaceholder } from '../../components/RecordsPlaceholder';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import type { Measurement } from '../../domain/models';
@@ -8,7 +9,6 @@ import { useProfileQuery } from '../../hooks/useProfile';
 import { useRecordsQuery } from '../../hooks/useRecords';
 import type { StackScreenProps } from '../../navigation/types';
 import { MeasurementForm } from './measurements/MeasurementForm';
-import { RecordsPlaceholder } from './RecordsPlaceholder';
 
 export function MeasurementFormScreen({ route, navigation }: StackScreenProps<'MeasurementForm'>) {
   const measurementId = route.params?.measurementId;

@@ -3,12 +3,8 @@ import { useFormik } from 'formik';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
-import { ErrorText } from '../../components/ErrorText';
-import { PinnedActions } from '../../components/PinnedActions';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollScreen } from '../../components/ScrollScreen';
+import { FormScreen } from '../../components/FormScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -52,25 +48,22 @@ export function PhotoFormScreen({ route, navigation }: StackScreenProps<'PhotoFo
     const createdAt = new Date().toISOString();
     addPhoto.mutate(
       { ...details, id: randomUUID(), createdAt, sourceUri: uri },
-      { onSuccess: closeForm, onError: () => setSubmitting(false) },
+      { onSuccess: closeForm, onError: () => form.setSubmitting(false) },
     );
   }
 
-  const { values, errors, isSubmitting, setFieldValue, setSubmitting, submitForm } = useFormik({
+  const form = useFormik({
     initialValues: getPhotoFormValues(captureDate, today),
     validationSchema: createPhotoSchema(today),
     onSubmit: savePhoto,
   });
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title="New photo" />}
-      footer={
-        <PinnedActions>
-          {addPhoto.isError && <ErrorText message={SAVE_ERROR_MESSAGE} />}
-          <Button label="Save photo" isLoading={isSubmitting} onPress={submitForm} />
-        </PinnedActions>
-      }
+    <FormScreen
+      title="New photo"
+      form={form}
+      submitLabel="Save photo"
+      error={addPhoto.isError ? SAVE_ERROR_MESSAGE : undefined}
     >
       <View style={styles.preview}>
         <MemoryCachedImage source={uri} contentFit="contain" label="Your new photo" />
@@ -79,18 +72,18 @@ export function PhotoFormScreen({ route, navigation }: StackScreenProps<'PhotoFo
         label="Pose"
         isLabelVisible
         options={POSE_OPTIONS}
-        value={values.pose}
-        onChange={(pose) => setFieldValue('pose', pose)}
+        value={form.values.pose}
+        onChange={(pose) => form.setFieldValue('pose', pose)}
       />
       <DateField
         label="Date"
-        value={values.date}
+        value={form.values.date}
         maximumDate={today}
-        error={errors.date}
-        onChange={(date) => setFieldValue('date', date)}
+        error={form.errors.date}
+        onChange={(date) => form.setFieldValue('date', date)}
       />
       <PrivacyNote />
-    </ScrollScreen>
+    </FormScreen>
   );
 }
 

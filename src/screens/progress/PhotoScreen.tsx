@@ -10,6 +10,7 @@ import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { formatLongDate } from '../../domain/dateFormats';
 import { describePhoto, POSE_LABELS, type GalleryPhoto } from '../../domain/photos';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useLiveRegionAnnouncement } from '../../hooks/useLiveRegionAnnouncement';
 import { useDeletePhotoMutation, useGalleryPhotos } from '../../hooks/usePhotos';
 import type { StackScreenProps } from '../../navigation/types';
@@ -21,6 +22,7 @@ export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>) {
   const { photoId } = route.params;
   const { confirm } = useDialog();
   const { showToast } = useToast();
+  const attemptSave = useAttemptSave();
   const deletePhoto = useDeletePhotoMutation();
   const photos = useGalleryPhotos() ?? [];
   const index = photos.findIndex(({ id }) => id === photoId);
@@ -35,14 +37,9 @@ export function PhotoScreen({ route, navigation }: StackScreenProps<'Photo'>) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    try {
-      await deletePhoto.mutateAsync(photoId);
-      showToast({ message: 'Photo deleted' });
-      navigation.goBack();
-    } catch {
-      showToast({ kind: 'error', message: 'We couldn’t delete this photo. Please try again.' });
-    }
+    if (!isConfirmed || !(await attemptSave(() => deletePhoto.mutateAsync(photoId)))) return;
+    showToast({ message: 'Photo deleted' });
+    navigation.goBack();
   }
 
   if (!photo) {

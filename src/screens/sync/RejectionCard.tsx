@@ -5,8 +5,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useDialog } from '../../context/DialogContext';
-import { useToast } from '../../context/ToastContext';
 import type { RecordRejection } from '../../domain/records';
+import { useAttemptSave } from '../../hooks/useAttemptSave';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useRemoveRecordsMutation } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
@@ -16,7 +16,7 @@ export function RejectionCard({ rejection }: { rejection: RecordRejection }) {
   const navigation = useNavigation();
   const removeRecords = useRemoveRecordsMutation(rejection.type);
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const attemptSave = useAttemptSave();
   const { kind, title, editRoute, canDelete } = describeRejection(
     rejection,
     useCatalogueQuery().data,
@@ -30,11 +30,7 @@ export function RejectionCard({ rejection }: { rejection: RecordRejection }) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    removeRecords.mutate([rejection.record.id], {
-      onError: () =>
-        showToast({ kind: 'error', message: "We couldn't delete it. Please try again." }),
-    });
+    if (isConfirmed) await attemptSave(() => removeRecords.mutateAsync([rejection.record.id]));
   }
 
   return (

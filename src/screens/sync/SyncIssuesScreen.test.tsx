@@ -25,13 +25,13 @@ async function launchWithRejectedLog(path: string) {
   launchApp(phone, path);
 }
 
-it('leads from the banner to what must be corrected', async () => {
+test('leads from the banner to what must be corrected', async () => {
   await launchWithRejectedLog('favourites');
   await pressButton('Review');
   expect(await screen.findByText('Loads: Enter 500 or less.')).toBeOnTheScreen();
 });
 
-it('clears a rejection once the record is corrected', async () => {
+test('clears a rejection once the record is corrected', async () => {
   await launchWithRejectedLog('sync-issues');
   await pressButton('Correct Core pilates');
   fireEvent.changeText(await screen.findByLabelText('Loads'), '9');
@@ -39,14 +39,14 @@ it('clears a rejection once the record is corrected', async () => {
   expect(await screen.findByText('All in order')).toBeOnTheScreen();
 });
 
-it('clears a rejection once the record is deleted', async () => {
+test('clears a rejection once the record is deleted', async () => {
   await launchWithRejectedLog('sync-issues');
   await pressButton('Delete Core pilates');
   await pressButton('Delete');
   expect(await screen.findByText('All in order')).toBeOnTheScreen();
 });
 
-it('hides the unreachable banner after a successful Retry', async () => {
+test('hides the unreachable banner after a successful Retry', async () => {
   const phone = createTestPhone({ sessions });
   await phone.signIn();
   phone.server.addRoute('POST /sync', () => ({ status: 503 }));
@@ -59,7 +59,7 @@ it('hides the unreachable banner after a successful Retry', async () => {
   await waitFor(() => expect(screen.queryAllByText("Can't reach Fernwell")).toHaveLength(0));
 });
 
-it('does not blame the connection when the server refuses the sync', async () => {
+test('does not blame the connection when the server refuses the sync', async () => {
   const phone = createTestPhone({ sessions });
   await phone.signIn();
   phone.server.addRoute('POST /sync', () => ({ status: 400 }));

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { FormikProvider, getIn, useFormik } from 'formik';
+import { getIn, useFormik } from 'formik';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ErrorText } from '../../../components/ErrorText';
+import { FormScreen } from '../../../components/FormScreen';
 import { IconButton } from '../../../components/IconButton';
-import { PinnedActions } from '../../../components/PinnedActions';
-import { ScreenHeader } from '../../../components/ScreenHeader';
-import { ScrollScreen } from '../../../components/ScrollScreen';
 import { useDialog } from '../../../context/DialogContext';
 import { useToast } from '../../../context/ToastContext';
 import { toCalendarDate } from '../../../domain/calendarDates';
@@ -23,6 +19,7 @@ import {
 } from '../../../domain/measurementForm';
 import { getWeightToOffer } from '../../../domain/measurements';
 import type { Measurement, Profile } from '../../../domain/models';
+import { useAttemptSave } from '../../../hooks/useAttemptSave';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useNow } from '../../../hooks/useNow';
 import { useRemoveRecordsMutation, useSaveRecordsMutation } from '../../../hooks/useRecords';
@@ -40,6 +37,7 @@ export function MeasurementForm({ stored, measurements, profile }: MeasurementFo
   const navigation = useNavigation();
   const { confirm } = useDialog();
   const { showToast } = useToast();
+  const attemptSave = useAttemptSave();
   const saveMeasurements = useSaveRecordsMutation('measurements');
   const removeMeasurements = useRemoveRecordsMutation('measurements');
   const offerWeight = useWeightOffer(profile);
@@ -49,12 +47,12 @@ export function MeasurementForm({ stored, measurements, profile }: MeasurementFo
   const [preferences] = useState(profile);
   const [initialValues] = useState(() => getMeasurementFormValues(profile.units, today, stored));
 
-  const formik = useFormik({
+  const form = useFormik({
     initialValues,
     validationSchema: createMeasurementSchema(preferences, today, stored),
     onSubmit: (values) => saveEntry(values),
   });
-  const { allowLeaving } = useDiscardGuard(formik.dirty);
+  const { allowLeaving } = useDiscardGuard(form.dirty);
 
   function closeForm(message: string) {
     showToast({ message });
@@ -64,14 +62,7 @@ export function MeasurementForm({ stored, measurements, profile }: MeasurementFo
 
   async function saveEntry(values: MeasurementFormValues): Promise<void> {
     const entry = { id, ...parseMeasurementFormValues(values, preferences.units, stored) };
-    try {
-      await saveMeasurements.mutateAsync([entry]);
-    } catch {
-      return showToast({
-        kind: 'error',
-        message: 'We couldn’t save this entry. Please try again.',
-      });
-    }
+    if (!(await attemptSave(() => saveMeasurements.mutateAsync([entry])))) return;
     Keyboard.dismiss();
     const weightKg = getWeightToOffer(entry, measurements, profile.weightKg);
     closeForm('Entry saved');
@@ -87,32 +78,22 @@ export function MeasurementForm({ stored, measurements, profile }: MeasurementFo
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await removeMeasurements.mutateAsync([id]);
-      closeForm('Entry deleted');
-    } catch {
-      showToast({ kind: 'error', message: 'We couldn’t delete this entry. Please try again.' });
-    }
+    if (await attemptSave(() => removeMeasurements.mutateAsync([id]))) closeForm('Entry deleted');
   }
 
   const deleteButton = stored && (
     <IconButton icon="trash-outline" label="Delete entry" onPress={() => deleteEntry(stored)} />
   );
-  const emptyFormError: string | undefined = getIn(formik.errors, EMPTY_FORM_ERROR_PATH);
+  const emptyFormError: string | undefined = getIn(form.errors, EMPTY_FORM_ERROR_PATH);
 
   return (
-    <FormikProvider value={formik}>
-      <ScrollScreen
-        header={<ScreenHeader title={stored ? 'Edit entry' : 'New entry'} right={deleteButton} />}
-        footer={
-          <PinnedActions>
-            {formik.submitCount > 0 && <ErrorText message={emptyFormError} />}
-            <Button label="Save" isLoading={formik.isSubmitting} onPress={formik.submitForm} />
-          </PinnedActions>
-        }
-      >
-        <MeasurementFields preferences={preferences} today={today} />
-      </ScrollScreen>
-    </FormikProvider>
+    <FormScreen
+      title={stored ? 'Edit entry' : 'New entry'}
+      form={form}
+      headerRight={deleteButton}
+      error={form.submitCount > 0 ? emptyFormError : undefined}
+    >
+      <MeasurementFields preferences={preferences} today={today} />
+    </FormScreen>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
+import { RecordsPlaceholder } from '../../../components/RecordsPlaceholder';
 import {
   listVisibleFields,
   listVisibleMeasurements,
@@ -16,7 +17,6 @@ import { useProfileQuery } from '../../../hooks/useProfile';
 import { useRecordsQuery } from '../../../hooks/useRecords';
 import { spacing } from '../../../theme';
 import { ProgressList } from '../ProgressList';
-import { RecordsPlaceholder } from '../RecordsPlaceholder';
 import { MeasurementRow } from './MeasurementRow';
 import { TrendCard } from './TrendCard';
 

@@ -1,13 +1,13 @@
 import { useDialog } from '../../../context/DialogContext';
-import { useToast } from '../../../context/ToastContext';
 import type { Profile } from '../../../domain/models';
 import { formatQuantity, WEIGHT_UNITS } from '../../../domain/units';
+import { useAttemptSave } from '../../../hooks/useAttemptSave';
 import { useUpdateRecordMutation } from '../../../hooks/useRecords';
 
 /** Returns a function that asks whether `weightKg` should become the weight used for calories. */
 export function useWeightOffer(profile: Profile): (weightKg: number) => Promise<void> {
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const attemptSave = useAttemptSave();
   const updateProfile = useUpdateRecordMutation('profiles');
 
   return async (weightKg) => {
@@ -18,11 +18,7 @@ export function useWeightOffer(profile: Profile): (weightKg: number) => Promise<
       confirmLabel: 'Use this weight',
       cancelLabel: 'Not now',
     });
-    if (!isAccepted) return;
-    try {
-      await updateProfile.mutateAsync({ id: profile.id, weightKg });
-    } catch {
-      showToast({ kind: 'error', message: 'We couldn’t update your weight. Try it in Profile.' });
-    }
+    if (isAccepted)
+      await attemptSave(() => updateProfile.mutateAsync({ id: profile.id, weightKg }));
   };
 }

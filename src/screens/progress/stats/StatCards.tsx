@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -9,9 +9,8 @@ import { getDisplayMinutes } from '../../../domain/durations';
 import type { Statistics } from '../../../domain/statistics';
 import { formatInteger } from '../../../domain/text';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { spacing, type Tone } from '../../../theme';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface Stat {
   label: string;
@@ -46,8 +45,7 @@ interface StatCardsProps {
 }
 
 export function StatCards({ statistics, hideBodyMetrics }: StatCardsProps) {
-  const { width } = useWindowDimensions();
-  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
     <View style={styles.grid}>

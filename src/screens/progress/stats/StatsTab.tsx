@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { RecordsPlaceholder } from '../../../components/RecordsPlaceholder';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { WorkoutLog } from '../../../domain/models';
 import { calculateStatistics, listActivityTotals, sortLogs } from '../../../domain/statistics';
@@ -13,7 +14,6 @@ import { useProfileQuery } from '../../../hooks/useProfile';
 import { useRecordsQuery } from '../../../hooks/useRecords';
 import { spacing } from '../../../theme';
 import { ProgressList } from '../ProgressList';
-import { RecordsPlaceholder } from '../RecordsPlaceholder';
 import { ActivityCard } from './ActivityCard';
 import { HistoryRow } from './HistoryRow';
 import { StatCards } from './StatCards';

@@ -1,21 +1,22 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '../../components/ErrorState';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { radii } from '../../theme';
+import { ErrorState } from './ErrorState';
+import { Skeleton, SkeletonGroup } from './Skeleton';
+import { radii } from '../theme';
 
 interface RecordsPlaceholderProps {
   queries: UseQueryResult<unknown>[];
   /** The empty state, shown once every query has succeeded. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** What a screen shows when it has no records: an error, a skeleton or its empty state. */
 export function RecordsPlaceholder({ queries, children }: RecordsPlaceholderProps) {
-  const failedQuery = queries.find(({ isError }) => isError);
-  if (failedQuery) {
-    return <ErrorState message="Please try again." onRetry={() => void failedQuery.refetch()} />;
+  const failedQueries = queries.filter(({ isError }) => isError);
+  if (failedQueries.length > 0) {
+    const refetchFailed = () => failedQueries.forEach((query) => void query.refetch());
+    return <ErrorState message="Please try again." onRetry={refetchFailed} />;
   }
   if (!queries.some(({ isPending }) => isPending)) return children;
   return (
