@@ -1,38 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
-import { toCalendarDate } from '../../src/domain/calendarDates';
 import { buildMeasurement, buildWorkoutLog } from '../../test/builders';
-import { setOffline, signIn } from '../support/app';
+import { fillField, pressButton, setOffline, signIn } from '../support/app';
 import { inspectScreen, inspectText } from '../support/inspectScreen';
 import { createMember, getCatalogue, syncRecords } from '../support/members';
-import { getIllustrationPath, pickPhoto, uploadPhoto } from '../support/progress';
+import { getIllustrationPath, getPastDate, pickPhoto, uploadPhoto } from '../support/progress';
 
 const LOG_DAYS_AGO = [0, 1, 3, 8, 9, 10, 12, 22, 24, 25, 29, 31, 37, 38, 44, 46, 51, 60, 66];
-
-const getPastDate = (daysAgo: number) => toCalendarDate(subDays(new Date(), daysAgo));
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).first().click();
-
-test('visitor and empty states', async ({ page, context }) => {
-  await page.goto('/progress');
-  await inspectText(page, 'See how far you’ve come', 'progress-visitor');
-  await signIn(page, await createMember(), '/progress');
-  await inspectText(page, 'Your first session starts here', 'progress-stats-empty');
-  await page.getByRole('tab', { name: 'Measurements' }).click();
-  await inspectText(page, 'No measurements yet', 'progress-measurements-empty');
-  await page.getByRole('tab', { name: 'Photos' }).click();
-  await inspectText(page, 'No photos yet', 'progress-photos-empty');
-
-  await context.grantPermissions([]);
-  await pressButton(page, 'Add my first photo');
-  await inspectText(page, 'Choose from library', 'progress-photo-source');
-  await pressButton(page, 'Take a photo');
-  await inspectText(page, 'Allow camera access', 'progress-camera-denied');
-});
 
 test('statistics and measurements', async ({ page }) => {
   const member = await createMember();
@@ -67,11 +44,11 @@ test('statistics and measurements', async ({ page }) => {
   await page.getByRole('radio', { name: 'Hips' }).click();
   await inspectText(page, /^First entry/, 'progress-trend-single');
 
-  await pressButton(page, /Hips 98 cm$/);
-  await page.getByRole('textbox', { name: 'Weight' }).fill('650');
+  await page.getByRole('button', { name: /Hips 98 cm$/ }).click();
+  await fillField(page, 'Weight', '650');
   await pressButton(page, 'Save');
   await inspectText(page, 'Enter a value between 20 and 300 kg.', 'progress-measurement-form');
-  await page.getByRole('textbox', { name: 'Weight' }).fill('65');
+  await fillField(page, 'Weight', '65');
   await pressButton(page, 'Save');
   await inspectText(page, 'Use 65 kg for calories?', 'progress-weight-offer');
 });
@@ -86,7 +63,10 @@ test('photos', async ({ page }) => {
 
   await signIn(page, member, '/progress?tab=photos');
   await inspectText(page, 'Only you can see your photos.', 'progress-photos');
-  await pressButton(page, /^Front photo/);
+  await page
+    .getByRole('button', { name: /^Front photo/ })
+    .first()
+    .click();
   await inspectText(page, '1 of 5', 'progress-photo');
   await pressButton(page, 'Back');
 

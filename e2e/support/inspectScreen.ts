@@ -29,6 +29,12 @@ export async function inspectText(page: Page, text: string | RegExp, name: strin
   await inspectScreen(page, name);
 }
 
+/** Waits until a skeleton is visible, then calls `inspectScreen`. */
+export async function inspectSkeleton(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+  await inspectScreen(page, name);
+}
+
 async function checkTargetSizes(page: Page, name: string) {
   const smallTargets = await page.locator(TARGET_SELECTOR).evaluateAll(
     (targets: HTMLElement[], minSize) =>

@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
 
+import { toCalendarDate } from '../../src/domain/calendarDates';
 import type { Photo, Pose } from '../../src/domain/models';
 import { API_URL } from './environment';
 import { callApi, type Member } from './members';
 
 export const getIllustrationPath = (name: string) => `dev/media/illustrations/${name}.webp`;
+
+export const getPastDate = (daysAgo: number) => toCalendarDate(subDays(new Date(), daysAgo));
 
 export const listPhotos = (member: Member) => callApi<Photo[]>('GET /photos', { member });
 
