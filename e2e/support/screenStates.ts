@@ -68,7 +68,12 @@ export async function lengthenCatalogueText(page: Page): Promise<void> {
   }));
 }
 
-async function rewriteReplies<Body>(page: Page, pathGlob: string, rewrite: (body: Body) => Body) {
+/** Passes the body of each 200 reply that matches `pathGlob` through `rewrite`. */
+export async function rewriteReplies<Body>(
+  page: Page,
+  pathGlob: string,
+  rewrite: (body: Body) => Body,
+): Promise<void> {
   await page.route(API_URL + pathGlob, async (route) => {
     const response = await route.fetch();
     const json = response.status() === 200 ? rewrite(await response.json()) : undefined;
