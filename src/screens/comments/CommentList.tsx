@@ -11,7 +11,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { PullToRefresh } from '../../components/PullToRefresh';
 import { useRequiredAccount } from '../../context/AuthContext';
 import type { Comment } from '../../domain/models';
 import type { CommentThread } from '../../hooks/useComments';
@@ -100,7 +99,6 @@ export function CommentList({ sessionId, thread }: CommentListProps) {
             />
           ) : null
         }
-        refreshControl={<PullToRefresh onRefresh={thread.refresh} />}
         initialNumToRender={12}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
