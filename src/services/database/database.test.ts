@@ -49,3 +49,17 @@ test('a queued record of account schema version 1 opens in the current schema', 
   expect(await records.list('sessionNotes')).toMatchObject([{ id: 'a', text: '6 kg' }]);
   expect((await sync.getQueueSummary()).queuedCount).toBe(1);
 });
+
+test('a read that starts during a transaction sees none of its rolled-back rows', async () => {
+  const database = await openDatabase(createSqlJsDriver(), 'test.db', [CREATE_TABLE]);
+  let pendingRows: Promise<unknown[]> | undefined;
+
+  const write = database.runTransaction(async (transaction) => {
+    await transaction.execute("INSERT INTO notes VALUES ('discarded')");
+    pendingRows = database.selectAll('SELECT * FROM notes', []);
+    await transaction.execute('NOT SQL');
+  });
+
+  await expect(write).rejects.toThrow('syntax error');
+  expect(await pendingRows).toEqual([{ text: 'kept' }]);
+});

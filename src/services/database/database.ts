@@ -1,6 +1,8 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 
 import type { SqlDriver, SqlExecutor, SqlValue } from '../device/sqlDriver';
+
+const MAX_CONCURRENT_READS = 16;
 
 export interface Database {
   selectAll<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
@@ -10,7 +12,7 @@ export interface Database {
 
 /**
  * Opens `databaseName` and applies the `migrations` that it has not run yet.
- * Every access holds one mutex, so no statement can join another caller's transaction.
+ * Reads overlap, but a transaction takes the whole semaphore, so no other statement can join it.
  */
 export async function openDatabase(
   driver: SqlDriver,
@@ -18,12 +20,15 @@ export async function openDatabase(
   migrations: readonly string[],
 ): Promise<Database> {
   const connection = await driver.open(databaseName);
-  const mutex = new Mutex();
+  const semaphore = new Semaphore(MAX_CONCURRENT_READS);
+  const runAlone = <Result>(task: () => Promise<Result>) =>
+    semaphore.runExclusive(task, MAX_CONCURRENT_READS);
 
   const database: Database = {
-    selectAll: (sql, parameters) => mutex.runExclusive(() => connection.selectAll(sql, parameters)),
+    selectAll: (sql, parameters) =>
+      semaphore.runExclusive(() => connection.selectAll(sql, parameters)),
     runTransaction: (task) =>
-      mutex.runExclusive(async () => {
+      runAlone(async () => {
         await connection.execute('BEGIN');
         try {
           const result = await task(connection);
@@ -34,7 +39,7 @@ export async function openDatabase(
           throw error;
         }
       }),
-    close: () => mutex.runExclusive(() => connection.close()),
+    close: () => runAlone(() => connection.close()),
   };
 
   await applyMigrations(database, migrations);
