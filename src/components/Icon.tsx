@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { colors, type ColorName } from '../theme';
 import type { IconName } from '../theme/icons';
@@ -12,6 +13,6 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or text carries the accessible name. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps) {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

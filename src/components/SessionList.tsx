@@ -1,4 +1,5 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 
 import type { Session } from '../domain/models';
@@ -12,22 +13,35 @@ interface SessionListProps {
   renderRow: ListRenderItem<Session>;
   header?: ReactElement;
   emptyState: ReactElement;
-  listRef?: Ref<FlatList<Session>>;
+  /** A change of this value scrolls the list to its top. */
+  scrollResetKey?: string;
 }
+
+/** In screen heights. At the top, where each keystroke changes them, only visible rows are mounted. */
+const WINDOW_SIZES = { top: 1, scrolled: 5 };
 
 // Rows hold no state, so a new search result updates the mounted rows instead of replacing them.
 const getRowKey = (_session: Session, index: number) => String(index);
 
 /** A virtualized, refreshable list that fills a Screen. */
-export const SessionList = memo(function SessionList({
+export function SessionList({
   sessions,
   renderRow,
   header,
   emptyState,
-  listRef,
+  scrollResetKey,
 }: SessionListProps) {
   const paddingBottom = useBottomClearance();
   const refreshAll = useRefreshAll();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const listRef = useRef<FlatList<Session>>(null);
+  useScrollToTop(listRef);
+
+  const resetScroll = useEffectEvent(() => {
+    if (isScrolled) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => resetScroll(), [scrollResetKey]);
+
   return (
     <FlatList
       ref={listRef}
@@ -38,13 +52,14 @@ export const SessionList = memo(function SessionList({
       ListEmptyComponent={emptyState}
       refreshControl={<PullToRefresh onRefresh={refreshAll} />}
       initialNumToRender={7}
-      windowSize={3}
+      windowSize={isScrolled ? WINDOW_SIZES.scrolled : WINDOW_SIZES.top}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter },

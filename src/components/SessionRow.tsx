@@ -74,8 +74,8 @@ export const SessionRow = memo(function SessionRow({
           >
             {session.title}
           </AppText>
-          {(unavailableReason ? detailLines.slice(0, 1) : detailLines).map((line) => (
-            <AppText key={line} variant="caption">
+          {(unavailableReason ? detailLines.slice(0, 1) : detailLines).map((line, index) => (
+            <AppText key={index} variant="caption">
               {line}
             </AppText>
           ))}

@@ -1,5 +1,5 @@
 import { Image, type ImageContentPosition } from 'expo-image';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useMediaUrl } from '../hooks/useMediaUrl';
@@ -34,11 +34,7 @@ export function Thumbnail({
   const bundledImage = illustration && illustrations[illustration];
   return (
     <View style={[styles.frame, style]}>
-      {!bundledImage && (
-        <View style={styles.placeholder}>
-          <Icon name="leaf" color="accent" />
-        </View>
-      )}
+      {!bundledImage && <Placeholder />}
       <Image
         source={url ? getMediaUrl(url) : bundledImage}
         placeholder={url ? bundledImage : undefined}
@@ -53,15 +49,22 @@ export function Thumbnail({
         style={StyleSheet.absoluteFill}
       />
       {isDimmed && <View style={styles.dimmer} />}
-
       {children}
     </View>
   );
 }
 
+/** Shows until the image covers it, and stays when the image is neither cached nor reachable. */
+const Placeholder = memo(function Placeholder() {
+  return (
+    <View style={styles.placeholder}>
+      <Icon name="leaf" color="accent" />
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.sm, backgroundColor: colors.surfacePressed, overflow: 'hidden' },
-  // Shows until the image covers it, and stays when the image is neither cached nor reachable.
   placeholder: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -111,5 +111,5 @@ export function sortRelevantFirst(
     if (session.level === 'postpartum' && stageName !== 'postpartum') return 2;
     return session.audience === audience ? 0 : 1;
   };
-  return [...sessions].sort((a, b) => getRank(a) - getRank(b));
+  return [0, 1, 2].flatMap((rank) => sessions.filter((session) => getRank(session) === rank));
 }

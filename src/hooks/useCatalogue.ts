@@ -8,7 +8,6 @@ import {
 } from '../services/api/catalogueApi';
 import type { Collection } from '../services/database/documentStore';
 import { useCachedResource, type CachedResource } from './useCachedResource';
-import { useDocumentQuery } from './useDocuments';
 
 export const CATALOGUE: Collection<VersionedCatalogue> = { name: 'catalogue', scope: 'device' };
 const SESSION_DETAILS: Collection<SessionDetail> = { name: 'sessionDetails', scope: 'device' };
@@ -31,12 +30,6 @@ export function useCatalogueQuery(): CachedResource<CatalogueIndex> {
     fetchDocument: (stored) => fetchCatalogue(publicClient, stored),
   });
   return { ...resource, data: resource.data && getIndex(resource.data.catalogue) };
-}
-
-/** The stored catalogue alone, for list rows, whose screen already keeps it refreshed. */
-export function useStoredCatalogue(): CatalogueIndex | undefined {
-  const stored = useDocumentQuery(CATALOGUE).data;
-  return stored ? getIndex(stored.catalogue) : undefined;
 }
 
 /** A session with its chapters and comment count. */

@@ -1,7 +1,6 @@
+import { useSessionAccess } from '../context/SessionAccessContext';
 import { formatShortDate } from '../domain/dateFormats';
 import type { Session } from '../domain/models';
-import { useHasAccess } from './useEntitlement';
-import { useSessionLocks } from './useSessionLocks';
 
 export interface SessionAvailability {
   needsSubscription: boolean;
@@ -10,8 +9,8 @@ export interface SessionAvailability {
 }
 
 export function useSessionAvailability(session: Session): SessionAvailability {
-  const needsSubscription = !useHasAccess();
-  const openingDate = useSessionLocks().get(session.id);
+  const { needsSubscription, locks } = useSessionAccess();
+  const openingDate = locks.get(session.id);
   if (!session.published) return { needsSubscription, unavailableReason: 'No longer available' };
   return {
     needsSubscription,

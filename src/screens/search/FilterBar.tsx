@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -15,14 +15,50 @@ import {
   type FilterGroup,
 } from './filterGroups';
 
-interface FilterBarProps {
+interface FilterProps {
   filters: SearchFilters;
   onChange: (filters: SearchFilters) => void;
-  resultCount: number;
 }
 
-export function FilterBar(props: FilterBarProps) {
-  const { filters, onChange } = props;
+/** A chip for each filter group, and the sheet that edits it. */
+export function FilterBar({
+  filters,
+  onChange,
+  resultCount,
+}: FilterProps & { resultCount: number }) {
+  const [openGroup, setOpenGroup] = useState<FilterGroup | null>(null);
+  const closeSheet = () => setOpenGroup(null);
+  return (
+    <>
+      <FilterChips filters={filters} onChange={onChange} onOpenGroup={setOpenGroup} />
+      {FILTER_GROUPS.map((group) => (
+        <Sheet
+          key={group.key}
+          isVisible={group === openGroup}
+          onClose={closeSheet}
+          title={group.title}
+          subtitle={group.hint}
+          footer={
+            <Button label={`Show ${formatCount(resultCount, 'session')}`} onPress={closeSheet} />
+          }
+        >
+          <FilterOptions group={group} filters={filters} onChange={onChange} />
+        </Sheet>
+      ))}
+    </>
+  );
+}
+
+const FilterChips = memo(function FilterChips({
+  filters,
+  onChange,
+  onOpenGroup,
+}: FilterProps & { onOpenGroup: (group: FilterGroup) => void }) {
+  function openGroup(group: FilterGroup) {
+    Keyboard.dismiss();
+    onOpenGroup(group);
+  }
+
   return (
     <ChipRow>
       <Chip
@@ -33,62 +69,38 @@ export function FilterBar(props: FilterBarProps) {
         isSelected={filters.isQuiet}
         onPress={() => onChange({ ...filters, isQuiet: !filters.isQuiet })}
       />
-      {FILTER_GROUPS.map((group) => (
-        <FilterMenu key={group.key} group={group} {...props} />
-      ))}
+      {FILTER_GROUPS.map((group) => {
+        const labels = getSelectedValues(filters, group).map((value) => group.labels[value]);
+        const [firstLabel = group.title, ...otherLabels] = labels;
+        return (
+          <Chip
+            key={group.key}
+            role="button"
+            label={otherLabels.length > 0 ? `${firstLabel} +${otherLabels.length}` : firstLabel}
+            accessibilityLabel={[`${group.title} filter`, ...labels].join(', ')}
+            trailingIcon="chevron-down"
+            isSelected={labels.length > 0}
+            onPress={() => openGroup(group)}
+          />
+        );
+      })}
     </ChipRow>
   );
-}
+});
 
-/** A chip that summarizes one group, and the sheet that edits it. */
-function FilterMenu({
-  group,
-  filters,
-  onChange,
-  resultCount,
-}: FilterBarProps & { group: FilterGroup }) {
-  const [isOpen, setIsOpen] = useState(false);
+function FilterOptions({ group, filters, onChange }: FilterProps & { group: FilterGroup }) {
   const selectedValues = getSelectedValues(filters, group);
-  const selectedLabels = selectedValues.map((value) => group.labels[value]);
-  const [firstLabel = group.title, ...otherLabels] = selectedLabels;
-  const closeSheet = () => setIsOpen(false);
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
-    <>
-      <Chip
-        role="button"
-        label={otherLabels.length > 0 ? `${firstLabel} +${otherLabels.length}` : firstLabel}
-        accessibilityLabel={[`${group.title} filter`, ...selectedLabels].join(', ')}
-        trailingIcon="chevron-down"
-        isSelected={selectedValues.length > 0}
-        onPress={openSheet}
-      />
-      <Sheet
-        isVisible={isOpen}
-        onClose={closeSheet}
-        title={group.title}
-        subtitle={group.hint}
-        footer={
-          <Button label={`Show ${formatCount(resultCount, 'session')}`} onPress={closeSheet} />
-        }
-      >
-        <ChipRow isWrapping>
-          {listOptions(group.labels).map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="checkbox"
-              label={label}
-              isSelected={selectedValues.includes(value)}
-              onPress={() => onChange(toggleFilterValue(filters, group, value))}
-            />
-          ))}
-        </ChipRow>
-      </Sheet>
-    </>
+    <ChipRow isWrapping>
+      {listOptions(group.labels).map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="checkbox"
+          label={label}
+          isSelected={selectedValues.includes(value)}
+          onPress={() => onChange(toggleFilterValue(filters, group, value))}
+        />
+      ))}
+    </ChipRow>
   );
 }

@@ -1,6 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, View, type FlatList, type ListRenderItem } from 'react-native';
+import { StyleSheet, View, type ListRenderItem } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -23,18 +21,7 @@ interface SearchResultsProps {
 
 const renderRow: ListRenderItem<Session> = ({ item }) => <SessionRow session={item} />;
 
-export const SearchResults = memo(function SearchResults({
-  sessions,
-  query,
-  filters,
-  onClear,
-}: SearchResultsProps) {
-  const listRef = useRef<FlatList<Session>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters]);
-
+export function SearchResults({ sessions, query, filters, onClear }: SearchResultsProps) {
   const countText = formatCount(sessions.length, 'session');
   useLiveRegionAnnouncement(countText);
 
@@ -71,14 +58,14 @@ export const SearchResults = memo(function SearchResults({
 
   return (
     <SessionList
-      listRef={listRef}
+      scrollResetKey={JSON.stringify([query, filters])}
       sessions={sessions}
       renderRow={renderRow}
       header={sessions.length > 0 ? header : undefined}
       emptyState={emptyState}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   unlockCard: { marginTop: spacing.xs },
