@@ -2,8 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogBackground } from './components/DialogBackground';
@@ -14,7 +13,7 @@ import { AuthProvider } from './context/AuthContext';
 import { DialogProvider } from './context/DialogContext';
 import { ServicesContext } from './context/ServicesContext';
 import { ToastProvider } from './context/ToastContext';
-import { AppNavigator } from './navigation/AppNavigator';
+import { RecoverableNavigator } from './navigation/RecoverableNavigator';
 import { loadAppRuntime, type AppRuntime } from './services/appRuntime';
 import type { AppServices } from './services/appServices';
 import { colors } from './theme';
@@ -31,7 +30,7 @@ export function App({ services }: AppProps) {
   useEffect(() => void services.screenOrientation.setLock('portrait'), [services]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
         <ErrorBoundary>
@@ -40,7 +39,7 @@ export function App({ services }: AppProps) {
               <DialogProvider>
                 <DialogBackground>
                   <AuthProvider>
-                    <AppNavigator />
+                    <RecoverableNavigator />
                   </AuthProvider>
                 </DialogBackground>
                 <DialogHost />
@@ -50,7 +49,7 @@ export function App({ services }: AppProps) {
           </RuntimeProvider>
         </ErrorBoundary>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,12 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useConnectionNotice } from '../hooks/useConnectionNotice';
 import { useLiveRegionAnnouncement } from '../hooks/useLiveRegionAnnouncement';
 import { useRestartPhotoUploads } from '../hooks/usePhotoUploads';
 import { useSyncStatus } from '../hooks/useSync';
-import { durations, radii, spacing, tints } from '../theme';
+import { radii, spacing, tints } from '../theme';
+import { AnimatedHeight } from './AnimatedHeight';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -25,8 +25,6 @@ export function ConnectionBanner() {
   const notice = useConnectionNotice();
   const { retry: restartSync } = useSyncStatus();
   const restartPhotoUploads = useRestartPhotoUploads();
-  const height = useSharedValue(0);
-  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
   const isRedundant = notice?.kind === 'rejected' && route.name === 'SyncIssues';
 
   useLiveRegionAnnouncement(notice?.message);
@@ -37,52 +35,43 @@ export function ConnectionBanner() {
   }
 
   return (
-    <Animated.View style={[styles.container, heightStyle]}>
-      <View
-        style={styles.content}
-        onLayout={({ nativeEvent }) =>
-          height.set(withTiming(nativeEvent.layout.height, { duration: durations.normal }))
-        }
-      >
-        {notice && !isRedundant && (
-          <View style={styles.banner}>
-            <Icon {...NOTICE_ICONS[notice.kind]} size={16} />
-            <AppText
-              variant="label"
-              color="body"
-              role="status"
-              aria-live="polite"
-              style={styles.message}
-            >
-              {notice.message}
-            </AppText>
-            {notice.kind === 'unreachable' && (
-              <Button
-                variant="text"
-                size="small"
-                label="Retry"
-                accessibilityLabel="Retry sync"
-                onPress={handleRetry}
-              />
-            )}
-            {notice.kind === 'rejected' && (
-              <Button
-                variant="text"
-                size="small"
-                label="Review"
-                onPress={() => navigation.navigate('SyncIssues')}
-              />
-            )}
-          </View>
-        )}
-      </View>
-    </Animated.View>
+    <AnimatedHeight>
+      {notice && !isRedundant && (
+        <View style={styles.banner}>
+          <Icon {...NOTICE_ICONS[notice.kind]} size={16} />
+          <AppText
+            variant="label"
+            color="body"
+            role="status"
+            aria-live="polite"
+            style={styles.message}
+          >
+            {notice.message}
+          </AppText>
+          {notice.kind === 'unreachable' && (
+            <Button
+              variant="text"
+              size="small"
+              label="Retry"
+              accessibilityLabel="Retry sync"
+              onPress={handleRetry}
+            />
+          )}
+          {notice.kind === 'rejected' && (
+            <Button
+              variant="text"
+              size="small"
+              label="Review"
+              onPress={() => navigation.navigate('SyncIssues')}
+            />
+          )}
+        </View>
+      )}
+    </AnimatedHeight>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { overflow: 'hidden' },
-  content: { position: 'absolute', top: 0, left: 0, right: 0 },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

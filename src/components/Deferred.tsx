@@ -1,7 +1,11 @@
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import { startTransition, useEffect, useState, type PropsWithChildren } from 'react';
 
-/** Mounts its children in a second, interruptible render, so that what is above them shows first. */
+/** Mounts its children after the next frame, in an interruptible render, so the rest shows first. */
 export function Deferred({ children }: PropsWithChildren) {
-  const isMounted = useDeferredValue(true, false);
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => startTransition(() => setIsMounted(true)));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
   return isMounted ? children : null;
 }

@@ -5,8 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
 import { ErrorState } from './ErrorState';
 
+interface ErrorBoundaryProps {
+  children: ReactNode;
+  onRetry?: () => void;
+}
+
 /** Replaces `children` after a render error, and mounts them again on Retry. Needs no provider. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
@@ -18,6 +23,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
     hideSplashScreen();
   }
 
+  handleRetry = () => {
+    this.props.onRetry?.();
+    this.setState({ hasError: false });
+  };
+
   render() {
     if (!this.state.hasError) return this.props.children;
     return (
@@ -25,7 +35,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
         <ErrorState
           title="Something went wrong"
           message="Everything you've saved is still here. Let's try that again."
-          onRetry={() => this.setState({ hasError: false })}
+          onRetry={this.handleRetry}
         />
       </View>
     );

@@ -1,11 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, type StyleProp, type ViewStyle } from 'react-native';
 
 import { durations } from '../theme';
 
@@ -20,16 +14,28 @@ interface FadeInProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Reanimated skips the animation when the system asks for reduced motion. */
+/** Uses React Native's Animated, so that Home's first frame does not wait for Reanimated to load. */
 export function FadeIn({ children, index = 0, style }: FadeInProps) {
-  const progress = useSharedValue(0);
+  const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const delayMs = Math.min(index, MAX_STAGGER_INDEX) * STAGGER_MS;
-    progress.set(withDelay(delayMs, withTiming(1, { duration: durations.normal })));
+    let isMounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (!isMounted) return;
+      Animated.timing(progress, {
+        toValue: 1,
+        delay: isMotionReduced ? 0 : Math.min(index, MAX_STAGGER_INDEX) * STAGGER_MS,
+        duration: isMotionReduced ? 0 : durations.normal,
+        useNativeDriver: true,
+      }).start();
+    });
+    return () => {
+      isMounted = false;
+    };
   }, [index, progress]);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * TRAVEL }],
-  }));
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [TRAVEL, 0] });
+  return (
+    <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]}>
+      {children}
+    </Animated.View>
+  );
 }

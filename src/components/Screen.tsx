@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomClearance';
 import { colors, gradients, spacing } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
+import { Deferred } from './Deferred';
 
 /** Tells a ScreenHeader over an image that the image has scrolled away. */
 export const HeaderOpaqueContext = createContext(false);
@@ -54,9 +55,9 @@ export function Screen({
         >
           <HeaderOpaqueContext value={isHeaderOpaque}>{header}</HeaderOpaqueContext>
         </View>
-        {!isFullBleed && <ConnectionBanner />}
+        <Deferred>{!isFullBleed && <ConnectionBanner />}</Deferred>
         <View style={styles.fill}>{children}</View>
-        {isFullBleed && footer ? <ConnectionBanner /> : null}
+        <Deferred>{isFullBleed && footer ? <ConnectionBanner /> : null}</Deferred>
         {footer}
       </KeyboardAvoidingView>
     </LinearGradient>

@@ -3,8 +3,9 @@ import { object } from 'yup';
 
 import { countDaysBetween, DAYS_PER_WEEK } from './calendarDates';
 import { formatShortDate } from './dateFormats';
+import { DEFAULT_DISPLAY_NAME } from './labels';
 import type { Comment, User } from './models';
-import { DEFAULT_DISPLAY_NAME, displayNameSchema } from './profileValidation';
+import { displayNameSchema } from './profileValidation';
 import { countCodePoints, createTextSchema, formatCount } from './text';
 
 const MAX_COMMENT_LENGTH = 1000;

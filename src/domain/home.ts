@@ -1,8 +1,8 @@
 import { getWeekStart, toLocalDate, type WeekStartDay } from './calendarDates';
 import { formatLongDate } from './dateFormats';
 import { getDisplayMinutes } from './durations';
+import { DEFAULT_DISPLAY_NAME } from './labels';
 import type { WorkoutLog } from './models';
-import { DEFAULT_DISPLAY_NAME } from './profileValidation';
 import type { ProgramSummary } from './programSummary';
 import {
   canSuggestActiveProgram,

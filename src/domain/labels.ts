@@ -1,5 +1,7 @@
 import type { Activity, Audience, Equipment, SessionLevel, StageName } from './models';
 
+export const DEFAULT_DISPLAY_NAME = 'Member';
+
 export const ACTIVITY_LABELS: Record<Activity, string> = {
   pilates: 'Pilates',
   yoga: 'Yoga',

@@ -3,8 +3,6 @@ import { string } from 'yup';
 import { addCalendarDays, type CalendarDate, DAYS_PER_WEEK, toCalendarDate } from './calendarDates';
 import { countCodePoints, createTextSchema } from './text';
 
-export const DEFAULT_DISPLAY_NAME = 'Member';
-
 const DISPLAY_NAME_MIN_LENGTH = 2;
 const DISPLAY_NAME_MAX_LENGTH = 30;
 const DUE_DATE_MAX_WEEKS_AGO = 2;

@@ -1,6 +1,8 @@
 import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Deferred } from '../components/Deferred';
 import { useAuthState } from '../context/AuthContext';
@@ -12,6 +14,7 @@ import { colors } from '../theme';
 import { AccountEffects } from './AccountEffects';
 import { linking } from './linking';
 import { routes, type ScreenParams } from './routes';
+import { SessionAccessProvider } from './SessionAccessProvider';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';
 import { useIsLaunchDataRead } from './useIsLaunchDataRead';
@@ -37,7 +40,16 @@ const INITIAL_STATES: Record<AuthState['cause'], InitialState | undefined> = {
 
 const ROUTE_NAMES = Object.keys(routes) as (keyof ScreenParams)[];
 
-export function AppNavigator() {
+const renderGestureRoot = ({ children }: PropsWithChildren) => (
+  <GestureHandlerRootView>{children}</GestureHandlerRootView>
+);
+
+interface AppNavigatorProps {
+  /** Ignores the link that opened the app, since its screen may be the one that failed. */
+  isRecovering: boolean;
+}
+
+export function AppNavigator({ isRecovering }: AppNavigatorProps) {
   const { account, cause } = useAuthState();
   useConnectivityReporting();
   useDocumentInvalidation();
@@ -47,29 +59,33 @@ export function AppNavigator() {
   if (cause === 'launch' && !isLaunchDataRead) return null;
 
   const deniedAccess = account ? 'visitor' : 'member';
+  const recoveryCause = account ? 'signed_in' : 'signed_out';
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}
       linking={linking}
-      initialState={INITIAL_STATES[cause]}
+      initialState={INITIAL_STATES[isRecovering ? recoveryCause : cause]}
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >
-      <Stack.Navigator
-        initialRouteName={account ? 'Tabs' : 'Welcome'}
-        screenOptions={{ headerShown: false }}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {ROUTE_NAMES.filter((name) => routes[name].access !== deniedAccess).map((name) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            getComponent={routes[name].getComponent}
-            options={routes[name].options}
-          />
-        ))}
-      </Stack.Navigator>
-      <Deferred>{account && <AccountEffects />}</Deferred>
+      <SessionAccessProvider>
+        <Stack.Navigator
+          initialRouteName={account ? 'Tabs' : 'Welcome'}
+          screenOptions={{ headerShown: false }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {ROUTE_NAMES.filter((name) => routes[name].access !== deniedAccess).map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              getComponent={routes[name].getComponent}
+              layout={routes[name].hasGestures && renderGestureRoot}
+              options={routes[name].options}
+            />
+          ))}
+        </Stack.Navigator>
+        <Deferred>{account && <AccountEffects />}</Deferred>
+      </SessionAccessProvider>
     </NavigationContainer>
   );
 }

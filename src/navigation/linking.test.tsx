@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../test/renderApp';
+import { pressButton } from '../../test/userActions';
+import { routes } from './routes';
 
 test.each([
   ['no-such-screen', /^Hello|^Good /],
@@ -21,4 +23,16 @@ test.each([
 test("a visitor's link to a members' screen opens Home", async () => {
   await renderApp({ path: 'delete-account', isSignedIn: false });
   expect(await screen.findByText('Unlock every session')).toBeOnTheScreen();
+});
+
+test('Retry opens Home after the screen of the launch link failed to render', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(routes.Favourites, 'getComponent').mockReturnValue(() => {
+    throw new Error('render failed');
+  });
+  await renderApp({ path: 'favourites' });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(/^Hello|^Good /)).toBeOnTheScreen();
 });

@@ -7,6 +7,8 @@ export interface Route {
   access: 'anyone' | 'visitor' | 'member';
   /** Loads the screen's module on first use, which keeps it out of the app's start. */
   getComponent(): ComponentType;
+  /** Set for a screen that uses Gesture Handler, which is otherwise kept out of the app's start. */
+  hasGestures?: true;
   options?: NativeStackNavigationOptions;
 }
 

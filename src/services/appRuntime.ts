@@ -15,9 +15,10 @@ export interface AppRuntime extends AppServices {
 }
 
 export async function loadAppRuntime(services: AppServices): Promise<AppRuntime> {
+  // SQLite opens on another thread while this one loads axios.
+  const pendingDatabase = openDatabase(services.sqlDriver, 'device.db', DEVICE_MIGRATIONS);
   const publicClient = createHttpClient(services.apiUrl, services.network.httpAdapter);
-  const database = await openDatabase(services.sqlDriver, 'device.db', DEVICE_MIGRATIONS);
-  const deviceDocuments = createDocumentStore(database);
+  const deviceDocuments = createDocumentStore(await pendingDatabase);
   const auth = await loadAuthManager(services, publicClient, deviceDocuments);
   return { ...services, publicClient, deviceDocuments, auth };
 }

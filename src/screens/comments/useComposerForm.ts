@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { commentFormSchema, type CommentDraft } from '../../domain/comments';
 import type { Comment } from '../../domain/models';
-import { DEFAULT_DISPLAY_NAME } from '../../domain/profileValidation';
+import { DEFAULT_DISPLAY_NAME } from '../../domain/labels';
 import { useDraftAutosave } from '../../hooks/useCommentDraft';
 import { usePostCommentMutation } from '../../hooks/useComments';
 import { useEntitlementQuery } from '../../hooks/useEntitlement';

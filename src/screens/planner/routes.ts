@@ -11,6 +11,7 @@ export const plannerRoutes: Routes<PlannerParams> = {
     path: 'planner',
     access: 'anyone',
     getComponent: () => require('./PlannerScreen').PlannerScreen,
+    hasGestures: true,
   },
   ChooseSession: {
     access: 'member',

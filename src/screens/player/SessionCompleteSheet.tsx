@@ -19,7 +19,7 @@ import {
   type LogDetails,
 } from '../../domain/logForm';
 import type { Profile } from '../../domain/models';
-import { DEFAULT_DISPLAY_NAME } from '../../domain/profileValidation';
+import { DEFAULT_DISPLAY_NAME } from '../../domain/labels';
 import { useProfileQuery } from '../../hooks/useProfile';
 import { useRecordsQuery } from '../../hooks/useRecords';
 import { spacing } from '../../theme';

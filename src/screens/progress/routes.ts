@@ -26,6 +26,7 @@ export const progressRoutes: Routes<ProgressParams> = {
   PhotoComparison: {
     access: 'member',
     getComponent: () => require('./PhotoComparisonScreen').PhotoComparisonScreen,
+    hasGestures: true,
     // iOS's swipe back would compete with a drag of the slider.
     options: { fullScreenGestureEnabled: false },
   },

@@ -5,7 +5,7 @@ import type { Network } from './network';
 
 export const expoNetwork: Network = {
   // React Native uploads `{uri}` form parts only through XMLHttpRequest.
-  httpAdapter: getAdapter('xhr'),
+  httpAdapter: (config) => getAdapter('xhr')(config),
 
   openSocket(url, handlers) {
     const socket = new WebSocket(url);
