@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, type StyleProp, type ViewStyle } from 'react-native';
 
 import { durations } from '../theme';
@@ -17,7 +17,7 @@ interface FadeInProps {
 /** Uses React Native's Animated, so that Home's first frame does not wait for Reanimated to load. */
 export function FadeIn({ children, index = 0, style }: FadeInProps) {
   const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
+  useLayoutEffect(() => {
     let isMounted = true;
     void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
       if (!isMounted) return;
