@@ -48,6 +48,7 @@ export const gradients = {
   background: [colors.background, colors.sheet, colors.backgroundDeep],
   heroCard: ['rgba(0, 201, 124, 0.2)', 'rgba(0, 201, 124, 0.05)'],
   /** At the second stop, accent text keeps a contrast of 5 over a white picture. */
+  imageToSurface: [`${colors.surface}00`, colors.surface],
   imageScrim: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.82)', 'rgba(10, 15, 26, 0.96)'],
   statusBarScrim: ['rgba(10, 15, 26, 0.7)', 'rgba(10, 15, 26, 0)'],
   heroFade: ['rgba(10, 15, 26, 0)', 'rgba(10, 15, 26, 0.88)', colors.background],

@@ -12,10 +12,9 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useProgramsQuery } from '../../hooks/usePrograms';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
 import type { TabScreenProps } from '../../navigation/types';
-import { radii } from '../../theme';
+import { radii, sizes } from '../../theme';
 import { Greeting } from './Greeting';
 import { HomeSections } from './HomeSections';
-import { HERO_HEIGHT } from './NextSessionHero';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { data, isError, isRetrying, retry } = useProgramsQuery();
@@ -54,7 +53,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       {!data && isError && <ErrorState onRetry={retry} isRetrying={isRetrying} />}
       {!data && !isError && (
         <SkeletonGroup>
-          <Skeleton height={HERO_HEIGHT} radius={radii.lg} />
+          <Skeleton height={sizes.heroCard} radius={radii.lg} />
           <Skeleton width="60%" height={22} />
           <Skeleton height={44} radius={radii.pill} />
           <Skeleton height={130} />

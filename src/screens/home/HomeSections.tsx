@@ -11,7 +11,8 @@ import { describeStageWeek, selectHomePrograms } from '../../domain/home';
 import type { RecommendationContext } from '../../domain/recommendations';
 import { getSafetyPeriod } from '../../domain/safety';
 import type { ProgramsData } from '../../hooks/usePrograms';
-import { HERO_HEIGHT, NextSessionHero } from './NextSessionHero';
+import { sizes } from '../../theme';
+import { NextSessionHero } from './NextSessionHero';
 import { ProgramCarousel } from './ProgramCarousel';
 import { StageLink } from './StageLink';
 import { StagePrompt } from './StagePrompt';
@@ -50,7 +51,7 @@ export function HomeSections({ data }: { data: ProgramsData }) {
             summary={offeredProgram}
             overline={getOfferOverline(context)}
             tag={stageWeek?.title}
-            style={{ minHeight: HERO_HEIGHT }}
+            style={{ minHeight: sizes.heroCard }}
           />
         </FadeIn>
       )}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { ImageCaption } from '../../components/ImageCaption';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { formatShortDate } from '../../domain/dateFormats';
@@ -15,9 +15,7 @@ import type { NextStep } from '../../domain/programProgress';
 import { countCompletedInWeek, type ProgramSummary } from '../../domain/programSummary';
 import { useHasAccess } from '../../hooks/useEntitlement';
 import { usePlaySession } from '../../hooks/usePlaySession';
-import { colors, radii, sizes, spacing } from '../../theme';
-
-export const HERO_HEIGHT = 224;
+import { colors, gradients, radii, sizes, spacing } from '../../theme';
 
 const PLAY_BUTTON_SIZE = 56;
 
@@ -61,14 +59,18 @@ export function NextSessionHero({ summary, step, tag }: NextSessionHeroProps) {
           }
         >
           <Thumbnail url={session.thumbUrl} style={styles.image}>
-            <View style={styles.tag}>{tag ? <Badge tone="overlay" label={tag} /> : null}</View>
-            <ImageCaption
-              overline={overline}
-              title={session.title}
-              detail={details}
-              style={styles.caption}
-            />
+            {tag ? <Badge tone="overlay" label={tag} style={styles.tag} /> : null}
+            <LinearGradient colors={gradients.imageToSurface} style={styles.fade} />
           </Thumbnail>
+          <View style={styles.caption}>
+            <AppText variant="overline" color="accent">
+              {overline}
+            </AppText>
+            <AppText variant="subheading">{session.title}</AppText>
+            <AppText variant="caption" color="body">
+              {details}
+            </AppText>
+          </View>
         </Touchable>
         <IconButton
           variant="accent"
@@ -102,15 +104,20 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  image: {
-    justifyContent: 'space-between',
-    minHeight: HERO_HEIGHT,
-    borderRadius: 0,
+  // The caption lies below the picture, where it cannot cover a coach who is on the floor.
+  image: { aspectRatio: 16 / 9, borderRadius: 0 },
+  tag: { alignSelf: 'flex-start', margin: spacing.md },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: spacing.lg },
+  caption: {
+    gap: spacing.xxs,
+    paddingLeft: spacing.md,
+    paddingRight: PLAY_BUTTON_SIZE + spacing.lg,
+    paddingVertical: spacing.sm,
   },
-  tag: { flexDirection: 'row', padding: spacing.md, paddingBottom: 0 },
-  caption: { paddingRight: PLAY_BUTTON_SIZE + spacing.lg },
   playButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
   programLink: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
