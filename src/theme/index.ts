@@ -60,7 +60,7 @@ export const spacing = { xxs: 2, xs: 6, sm: 10, md: 16, lg: 20, xl: 28, gutter: 
 
 export const radii = { xs: 8, sm: 12, md: 16, lg: 20, authCard: 22, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, input: 52, button: 56, tabBar: 66 } as const;
+export const sizes = { touchTarget: 44, input: 52, button: 56, tabBar: 66, heroCard: 224 } as const;
 
 export const durations = { fast: 180, normal: 320, slow: 700 } as const;
 
