@@ -78,7 +78,7 @@ async function captureScreenshots(page: Page, pathPrefix: string) {
   await page.setViewportSize(initialSize);
 }
 
-/** Waits, for 3 s at most, until images have loaded and the DOM is unchanged for 12 frames. */
+/** Waits, for 3 s at most, until visible images have loaded and the DOM is unchanged for 12 frames. */
 function waitForStableFrame(page: Page) {
   return page.evaluate(async () => {
     const deadline = performance.now() + 3_000;
@@ -87,8 +87,11 @@ function waitForStableFrame(page: Page) {
     while (stableFrameCount < 12 && performance.now() < deadline) {
       await new Promise(requestAnimationFrame);
       const html = document.body.innerHTML;
-      const isStable =
-        html === previousHtml && [...document.images].every((image) => image.complete);
+      // A lazy image on a hidden screen never loads.
+      const isLoading = [...document.images].some(
+        (image) => !image.complete && image.checkVisibility(),
+      );
+      const isStable = html === previousHtml && !isLoading;
       stableFrameCount = isStable ? stableFrameCount + 1 : 0;
       previousHtml = html;
     }
