@@ -73,6 +73,17 @@ describe('session suggestions', () => {
     expect(suggestIds({ stage }).sort()).toEqual(expected);
   });
 
+  test('show each thumbnail once before repeating one', () => {
+    const sessions = ['squat', 'squat', 'squat', 'squat', 'lunge', 'plank'].map((thumbUrl, index) =>
+      buildSession({ id: `session-${index}`, thumbUrl }),
+    );
+
+    const suggestions = suggestSessions(buildContext({ sessions }), [], 10);
+
+    const firstUrls = suggestions.slice(0, 3).map(({ thumbUrl }) => thumbUrl);
+    expect(firstUrls.sort()).toEqual(['lunge', 'plank', 'squat']);
+  });
+
   test('lead with the user’s level', () => {
     expect(suggestIds({ profile: { level: 'advanced' } })[0]).toBe('advanced');
   });

@@ -204,6 +204,34 @@ function hashText(text: string): number {
   return hash >>> 0;
 }
 
+/** In each rank, lower is better. */
+interface Candidate {
+  session: Session;
+  weekRank: number;
+  durationRank: number;
+  preferenceRank: number;
+}
+
+function compareFit(first: Candidate, second: Candidate): number {
+  return (
+    first.weekRank - second.weekRank ||
+    first.durationRank - second.durationRank ||
+    first.preferenceRank - second.preferenceRank
+  );
+}
+
+/** Reorders only candidates that fit equally well. */
+function sortRepeatedThumbnailsLast(candidates: readonly Candidate[]): Candidate[] {
+  const countsByUrl = new Map<string, number>();
+  return candidates
+    .map((candidate) => {
+      const repeatCount = countsByUrl.get(candidate.session.thumbUrl) ?? 0;
+      countsByUrl.set(candidate.session.thumbUrl, repeatCount + 1);
+      return { ...candidate, repeatCount };
+    })
+    .sort((first, second) => compareFit(first, second) || first.repeatCount - second.repeatCount);
+}
+
 /**
  * Sessions of at most `timeLimitMin` that suit the user. Those that fit her week and fill more than
  * half of the time come first. Sessions logged in the last week are left out, unless nothing else
@@ -226,7 +254,7 @@ export function suggestSessions(
   const outdatedSessionIds = getOutdatedSessionIds(context);
   const newSessions = fittingSessions.filter((session) => !recentSessionIds.has(session.id));
 
-  return (newSessions.length > 0 ? newSessions : fittingSessions)
+  const candidates = (newSessions.length > 0 ? newSessions : fittingSessions)
     .map((session) => ({
       session,
       weekRank: outdatedSessionIds.has(session.id) ? 1 : 0,
@@ -234,13 +262,9 @@ export function suggestSessions(
       preferenceRank: getPreferenceRank(session, preferences) ?? 0,
       dailyRank: hashText(today + session.id),
     }))
-    .sort(
-      (first, second) =>
-        first.weekRank - second.weekRank ||
-        first.durationRank - second.durationRank ||
-        first.preferenceRank - second.preferenceRank ||
-        first.dailyRank - second.dailyRank,
-    )
+    .sort((first, second) => compareFit(first, second) || first.dailyRank - second.dailyRank);
+
+  return sortRepeatedThumbnailsLast(candidates)
     .slice(0, SUGGESTION_COUNT)
     .map(({ session }) => session);
 }
