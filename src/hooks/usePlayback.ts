@@ -14,6 +14,7 @@ import {
   type PlaybackSnapshot,
 } from '../services/playback/playbackController';
 import { useIsForeground, useIsOnline } from './useConnectivity';
+import { useEntitlementQuery } from './useEntitlement';
 
 const RECONNECTION_INTERVAL_MS = 5_000;
 
@@ -49,7 +50,17 @@ export function usePlaybackController(session: Session, programId?: string): Pla
   );
 
   useReconnection(controller);
+  useEntitlementRefresh(controller);
   return controller;
+}
+
+/** A refusal shows that the stored entitlement is out of date. */
+function useEntitlementRefresh(controller: PlaybackController): void {
+  const { refresh } = useEntitlementQuery();
+  const isDenied = usePlaybackState(controller, ({ status }) => status === 'denied');
+  useEffect(() => {
+    if (isDenied) void refresh();
+  }, [isDenied, refresh]);
 }
 
 /** Reloads when the connection returns, and at intervals while the API is unreachable. */

@@ -4,12 +4,14 @@ import { AppText } from '../../components/AppText';
 import { usePlayerPreferences } from '../../hooks/usePlayerPreferences';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { useExerciseIndex, usePlayer } from './PlayerContext';
+import { useIsPlaybackBlocked } from './useDisplayedStatus';
 
 export function CueCaption({ isCompact = false }: { isCompact?: boolean }) {
   const { exercises, isLandscape } = usePlayer();
   const { hasCaptions } = usePlayerPreferences();
   const cue = exercises[useExerciseIndex()]?.cue;
-  if (!hasCaptions || !cue) return null;
+  const isBlocked = useIsPlaybackBlocked();
+  if (!hasCaptions || !cue || isBlocked) return null;
   return (
     <AppText
       variant={isCompact ? 'caption' : 'body'}

@@ -2,21 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
 import type { PlayerStatus } from '../../domain/playerState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHasAccess } from '../../hooks/useEntitlement';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { usePlayer } from './PlayerContext';
-import { useDisplayedStatus } from './useDisplayedStatus';
+import { useDisplayedStatus, useIsPlaybackBlocked } from './useDisplayedStatus';
 
 interface Notice {
   title: string;
   message?: string;
   /** Without an icon the notice shows a spinner. */
   icon?: IconName;
-  canRetry?: boolean;
 }
 
 const NOTICES: Partial<Record<PlayerStatus, Notice>> = {
@@ -25,21 +24,18 @@ const NOTICES: Partial<Record<PlayerStatus, Notice>> = {
   reconnecting: { title: 'Reconnecting…' },
   offline: {
     title: 'Connect to play this video',
-    message: 'We’ll pick up right here when you’re back online.',
+    message: 'We’ll pick up right here.',
     icon: 'cloud-offline-outline',
-    canRetry: true,
   },
   failed: {
     title: 'This video won’t play',
     message: 'Your place and your time are kept.',
     icon: 'alert-circle-outline',
-    canRetry: true,
   },
   denied: {
     title: 'Your access has ended',
     message: 'Your place and your time are kept.',
     icon: 'lock-closed-outline',
-    canRetry: true,
   },
   withdrawn: { title: 'This session is no longer available', icon: 'film-outline' },
   stopped: { title: 'Stopped on the television', message: 'Press Play to go on.', icon: 'tv' },
@@ -50,6 +46,7 @@ export function PlaybackNotice() {
   const navigation = useNavigation();
   const { controller, castConnection } = usePlayer();
   const status = useDisplayedStatus();
+  const isBlocked = useIsPlaybackBlocked();
   const hasAccess = useHasAccess();
 
   const castNotice: Notice | undefined =
@@ -60,16 +57,20 @@ export function PlaybackNotice() {
   useAnnouncement(notice?.icon && notice.title);
   if (!notice) return null;
 
-  const action =
-    status === 'denied' && !hasAccess
-      ? { label: 'See the offer', onPress: () => navigation.navigate('Paywall') }
-      : { label: 'Retry', onPress: controller.retry };
+  function getAction(): ButtonProps {
+    if (status === 'withdrawn') return { label: 'Go back', onPress: navigation.goBack };
+    if (status === 'denied' && !hasAccess) {
+      return { label: 'See the offer', onPress: () => navigation.navigate('Paywall') };
+    }
+    return { label: 'Retry', onPress: controller.retry };
+  }
+
   return (
     <View style={styles.area}>
       <View role="status" style={styles.card}>
         <View style={styles.heading}>
           {notice.icon ? (
-            <Icon name={notice.icon} size={20} color={notice.canRetry ? 'warning' : 'accent'} />
+            <Icon name={notice.icon} size={20} color={isBlocked ? 'warning' : 'accent'} />
           ) : (
             <ActivityIndicator color={colors.accent} aria-hidden />
           )}
@@ -91,7 +92,7 @@ export function PlaybackNotice() {
             {notice.message}
           </AppText>
         ) : null}
-        {notice.canRetry && <Button variant="tinted" size="small" {...action} />}
+        {isBlocked && <Button variant="tinted" size="small" {...getAction()} />}
       </View>
     </View>
   );

@@ -6,15 +6,11 @@ import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { getNextPositionSec, getPreviousPositionSec, SKIP_SEC } from '../../domain/exercises';
-import type { PlayerStatus } from '../../domain/playerState';
 import { usePlayerPreferences } from '../../hooks/usePlayerPreferences';
 import { useWarningSymptomsKind } from '../../hooks/useSafety';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { useExerciseIndex, usePlayer, usePlayerState } from './PlayerContext';
-import { useDisplayedStatus } from './useDisplayedStatus';
-
-/** The video cannot play in these statuses; PlaybackNotice says why. */
-const BLOCKED_STATUSES: PlayerStatus[] = ['offline', 'failed', 'denied', 'withdrawn'];
+import { useIsPlaybackBlocked } from './useDisplayedStatus';
 
 export function CloseButton() {
   const navigation = useNavigation();
@@ -60,8 +56,8 @@ export function ToolButtons() {
 export function TransportButtons({ playButtonSize }: { playButtonSize: number }) {
   const { controller, isLandscape, setTouchLocked } = usePlayer();
   const { screenOrientation } = useServices();
-  const status = useDisplayedStatus();
-  const isBlocked = BLOCKED_STATUSES.includes(status);
+  const isBlocked = useIsPlaybackBlocked();
+  const hasEnded = usePlayerState(({ status }) => status === 'ended');
   const isPaused = usePlayerState((state) => state.isPaused) || isBlocked;
   const edgeVariant = isLandscape ? 'surface' : 'plain';
 
@@ -79,7 +75,7 @@ export function TransportButtons({ playButtonSize }: { playButtonSize: number })
         label={isPaused ? 'Play' : 'Pause'}
         variant="accent"
         size={playButtonSize}
-        isDisabled={isBlocked || status === 'ended'}
+        isDisabled={isBlocked || hasEnded}
         onPress={isPaused ? controller.play : controller.pause}
       />
       <SkipButton direction="forward" />

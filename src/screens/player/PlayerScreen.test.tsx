@@ -4,6 +4,7 @@ import { Profiler, type FunctionComponent } from 'react';
 import { Dimensions, Platform } from 'react-native';
 
 import { buildErrorReply } from '../../../dev/fakeServer/router';
+import { buildEntitlement } from '../../../test/builders';
 import { getVideoPlayer } from '../../../test/fakeVideo';
 import { loadVideo, openPlayer, playFor } from '../../../test/playerScreen';
 import { pressButton } from '../../../test/userActions';
@@ -225,6 +226,18 @@ describe('problems', () => {
     await pressButton('Retry');
 
     expect((await loadVideo()).playing).toBe(true);
+  });
+
+  it('offers the subscription when the server refuses access', async () => {
+    const { server } = await openPlayer();
+    await loadVideo();
+    await pressButton('Close player');
+    await waitFor(() => expect(getVideoPlayer()).toBeNull());
+    server.state.entitlement = buildEntitlement({ status: 'expired' });
+
+    await pressButton('Play');
+
+    expect(await screen.findByRole('button', { name: 'See the offer' })).toBeOnTheScreen();
   });
 
   it('says so when the session has been withdrawn', async () => {
