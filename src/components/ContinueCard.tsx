@@ -1,6 +1,7 @@
 import { formatTimer } from '../domain/durations';
 import { getRemainingSec } from '../domain/playback';
 import { useCatalogueQuery } from '../hooks/useCatalogue';
+import { useHasAccess } from '../hooks/useEntitlement';
 import { usePlaySession } from '../hooks/usePlaySession';
 import { useResumeStates } from '../hooks/useResumeState';
 import { IconCircle } from './IconCircle';
@@ -11,6 +12,7 @@ import { Touchable } from './Touchable';
 export function ContinueCard() {
   const sessionsById = useCatalogueQuery().data?.sessionsById;
   const playSession = usePlaySession();
+  const hasAccess = useHasAccess();
   const progress = useResumeStates().find(
     ({ session }) => sessionsById?.get(session.id)?.published,
   );
@@ -27,7 +29,7 @@ export function ContinueCard() {
       trailing={
         // Screen readers get the card's own button, which does the same.
         <Touchable aria-hidden tabIndex={-1} onPress={resumeSession}>
-          <IconCircle icon="play" size={44} />
+          <IconCircle icon={hasAccess ? 'play' : 'lock-closed'} size={44} />
         </Touchable>
       }
     />

@@ -7,11 +7,10 @@ import { PlanSessionSheet } from '../../components/PlanSessionSheet';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
 import { SessionRow } from '../../components/SessionRow';
-import { TextField } from '../../components/TextField';
 import type { Session } from '../../domain/models';
 import type { SessionChoices } from '../../domain/planChoices';
-import { MAX_QUERY_LENGTH } from '../../domain/search';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { usePlanEntriesQuery } from '../../hooks/usePlans';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
@@ -42,20 +41,7 @@ export function ChooseSessionScreen({ navigation, route }: StackScreenProps<'Cho
 
   return (
     <Screen header={<ScreenHeader title="Choose a session" />}>
-      <TextField
-        label="Find a session"
-        isLabelHidden
-        icon="search"
-        placeholder="Title, coach or activity"
-        value={query}
-        onChangeText={setQuery}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        style={styles.search}
-      />
+      <SearchField label="Find a session" query={query} onChange={setQuery} style={styles.search} />
       {sections ? (
         <SectionList<Session, SessionChoices>
           sections={sections}
@@ -106,7 +92,7 @@ function NoChoices({ query, onClear }: { query: string; onClear: () => void }) {
     <EmptyState
       title="No session matches"
       message="Try a shorter word, or an activity such as yoga."
-      action={{ label: 'Clear search', onPress: onClear }}
+      action={{ label: 'See suggestions', onPress: onClear }}
     />
   );
 }

@@ -8,6 +8,7 @@ import { toCalendarDate } from '../../domain/calendarDates';
 import { formatClockTime, formatShortDate } from '../../domain/dateFormats';
 import { formatMinutes } from '../../domain/durations';
 import type { PlanEntry } from '../../domain/plans';
+import { useHasAccess } from '../../hooks/useEntitlement';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { useSessionLocks } from '../../hooks/useSessionLocks';
@@ -78,6 +79,7 @@ interface MainActionProps {
 
 function MainAction({ entry, isLocked, onAction }: MainActionProps) {
   const { plan, session, status } = entry;
+  const hasAccess = useHasAccess();
   const isDue = toCalendarDate(plan.at) <= toCalendarDate(useNow());
 
   if (status === 'done') {
@@ -102,7 +104,7 @@ function MainAction({ entry, isLocked, onAction }: MainActionProps) {
   if (session.published && isDue) {
     return (
       <IconButton
-        icon="play"
+        icon={hasAccess ? 'play' : 'lock-closed'}
         variant="accent"
         label={`Play ${session.title}`}
         onPress={() => onAction('playPlan')}
