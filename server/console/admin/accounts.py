@@ -7,7 +7,7 @@ from django import forms
 from django.contrib import admin
 from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest
 from django.utils import timezone
 
 from accounts.models import Role, User, UserManager
@@ -68,7 +68,9 @@ class NewCoachForm(AccountForm):
 
 class AccountAdmin(ConsoleModelAdmin):
     form = AccountForm
-    list_display = ["email", "role", "render_access", "render_state", "get_join_date"]
+    list_title = "Accounts"
+    add_label = "Add a coach’s account"
+    list_display = ["email", "get_role_label", "render_access", "render_state", "get_join_date"]
     list_filter = ["role", "is_active"]
     list_select_related = ["entitlement"]
     ordering = ["email"]
@@ -81,16 +83,6 @@ class AccountAdmin(ConsoleModelAdmin):
 
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
-
-    def changelist_view(
-        self, request: HttpRequest, extra_context: dict[str, Any] | None = None
-    ) -> HttpResponse:
-        return super().changelist_view(request, {"title": "Accounts", "add_label": "Add a coach"})
-
-    def add_view(
-        self, request: HttpRequest, form_url: str = "", extra_context: dict[str, Any] | None = None
-    ) -> HttpResponse:
-        return super().add_view(request, form_url, {"title": "Add a coach’s account"})
 
     def get_form(
         self, request: HttpRequest, obj: Any = None, change: bool = False, **kwargs: Any
@@ -117,17 +109,23 @@ class AccountAdmin(ConsoleModelAdmin):
         own_fields = ["role", "is_active"] if obj == request.user else []
         return ["render_access", *own_fields]
 
+    @admin.display(description="Role", ordering="role")
+    def get_role_label(self, user: User) -> str:
+        return "Administrator" if user.is_superuser and user.is_coach else user.get_role_display()
+
     @admin.display(description="Access")
     def render_access(self, user: User) -> str:
         entitlement = getattr(user, "entitlement", None) or Entitlement()
         label = str(entitlement.status.label)
-        if entitlement.has_access:
+        if entitlement.is_trial_available:
+            label = "No access yet"
+        elif entitlement.has_access:
             label = f"{label} until {entitlement.access_ends_at:%d %b %Y}"
         return render_badge(entitlement.status, label)
 
     @admin.display(description="Sign-in", ordering="is_active")
     def render_state(self, user: User) -> str:
-        return "Allowed" if user.is_active else render_badge("failed", "Blocked")
+        return "Can sign in" if user.is_active else render_badge("failed", "Blocked")
 
     @admin.display(description="Joined", ordering="created_at")
     def get_join_date(self, user: User) -> str:

@@ -24,18 +24,23 @@ MAX_LISTED_PROBLEM_COUNT = 5
 class ConsoleModelAdmin(ContentPermissionsMixin, admin.ModelAdmin):  # type: ignore[type-arg]
     list_per_page = 50
     show_facets = admin.ShowFacets.NEVER
+    list_title: str
+    # The list's button and the title of the empty form.
+    add_label = ""
 
     def changelist_view(
         self, request: HttpRequest, extra_context: dict[str, Any] | None = None
     ) -> HttpResponse:
-        title = str(self.opts.verbose_name_plural).capitalize()
-        return super().changelist_view(request, {"title": title, **(extra_context or {})})
+        context = {"title": self.list_title, "add_label": self.add_label}
+        return super().changelist_view(request, context)
 
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> HttpResponse:
         if context["original"]:
             context.update(title=context["subtitle"], subtitle=None)
+        else:
+            context["title"] = self.add_label
         return super().render_change_form(request, context, *args, **kwargs)
 
 
@@ -100,12 +105,18 @@ class CatalogueItemAdmin(ConsoleModelAdmin):
         return self.response_change(request, obj)
 
     def response_change(self, request: HttpRequest, obj: Any) -> HttpResponse:
-        self.message_user(request, f"“{obj}” is saved.", messages.SUCCESS)
         items = self.model.objects.filter(pk=obj.pk)
-        if "_publish" in request.POST:
-            self.publish_selected(request, items)
-        elif "_withdraw" in request.POST:
-            self.withdraw_selected(request, items)
+        level, outcome = messages.SUCCESS, "saved."
+        if "_withdraw" in request.POST:
+            withdraw_items(items=items)
+            outcome = "saved and unpublished. Members keep their history."
+        elif "_publish" in request.POST:
+            if parts := self.publish_items(items).get(obj):
+                level = messages.WARNING
+                outcome = f"saved, but not published. {format_missing_parts(parts)}"
+            else:
+                outcome = "saved and published."
+        self.message_user(request, f"“{obj}” is {outcome}", level)
         return redirect(reverse(f"admin:catalogue_{self.opts.model_name}_change", args=[obj.pk]))
 
     @admin.action(description="Publish")
@@ -116,7 +127,7 @@ class CatalogueItemAdmin(ConsoleModelAdmin):
             message = f"{self.format_count(published_count)} published."
             self.message_user(request, message, messages.SUCCESS)
         for item, parts in list(missing_parts.items())[:MAX_LISTED_PROBLEM_COUNT]:
-            message = f"“{item}” is not published. It still needs {get_text_list(parts, 'and')}."
+            message = f"“{item}” is not published. {format_missing_parts(parts)}"
             self.message_user(request, message, messages.WARNING)
         if (unlisted_count := len(missing_parts) - MAX_LISTED_PROBLEM_COUNT) > 0:
             message = f"{unlisted_count} more could not be published either."
@@ -130,3 +141,7 @@ class CatalogueItemAdmin(ConsoleModelAdmin):
 
     def format_count(self, item_count: int) -> str:
         return f"{item_count} {self.opts.verbose_name}{pluralize(item_count)}"
+
+
+def format_missing_parts(parts: list[str]) -> str:
+    return f"It still needs {get_text_list(parts, 'and')}."

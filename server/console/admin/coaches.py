@@ -3,12 +3,15 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import Count, QuerySet
 from django.http import HttpRequest
+from django.template.defaultfilters import pluralize
 
 from catalogue.models import Coach
 from console.admin.base import ConsoleModelAdmin
 
 
 class CoachAdmin(ConsoleModelAdmin):
+    list_title = "Coaches"
+    add_label = "Add a coach"
     fieldsets = [
         (
             None,
@@ -18,7 +21,7 @@ class CoachAdmin(ConsoleModelAdmin):
             },
         )
     ]
-    list_display = ["name", "qualifications", "get_session_count"]
+    list_display = ["name", "qualifications", "format_session_count"]
     ordering = ["name"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Coach]:
@@ -29,6 +32,6 @@ class CoachAdmin(ConsoleModelAdmin):
         has_sessions = obj is not None and obj.sessions.exists()
         return not has_sessions and super().has_delete_permission(request)
 
-    @admin.display(description="Sessions", ordering="session_count")
-    def get_session_count(self, coach: Any) -> int:
-        return int(coach.session_count)
+    @admin.display(description="Leads", ordering="session_count")
+    def format_session_count(self, coach: Any) -> str:
+        return f"{coach.session_count} session{pluralize(coach.session_count)}"

@@ -48,6 +48,8 @@ class ProgramForm(CatalogueItemForm):
 
 class ProgramAdmin(CatalogueItemAdmin):
     form = ProgramForm
+    list_title = "Programs"
+    add_label = "Add a program"
     change_form_template = "console/program_form.html"
     fieldsets = [
         (

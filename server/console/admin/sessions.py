@@ -57,6 +57,13 @@ class SessionForm(CatalogueItemForm):
 class ChapterForm(forms.ModelForm[Chapter]):
     start_sec = TimestampField(label="Starts at")
 
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        # The table has no labels, and on a phone no headers either.
+        for field in self.fields.values():
+            field.widget.attrs["aria-label"] = field.label
+            field.widget.attrs.setdefault("placeholder", field.label)
+
 
 class ChapterFormSet(forms.BaseInlineFormSet[Chapter, Session, forms.ModelForm[Chapter]]):
     def clean(self) -> None:
@@ -80,6 +87,7 @@ class ChapterInline(ContentPermissionsMixin, admin.TabularInline[Chapter, Sessio
 
 class SessionAdmin(CatalogueItemAdmin):
     form = SessionForm
+    list_title = "Sessions"
     inlines = [ChapterInline]
     change_form_template = "console/session_form.html"
     fieldsets = [
@@ -97,7 +105,6 @@ class SessionAdmin(CatalogueItemAdmin):
             },
         ),
         ("Safety", {"fields": ["is_low_impact", "is_recovery"]}),
-        ("Thumbnail", {"fields": ["picture"]}),
     ]
     list_display = ["render_title", "level", "activity", "render_video", "render_status"]
     list_filter = ["status", "level", "activity", "audience", "coach"]

@@ -125,6 +125,7 @@
   align-items: center;
   gap: 14px;
   min-width: 0;
+  overflow-wrap: anywhere;
 }
 a:hover .item strong {
   color: var(--accent);
@@ -143,6 +144,11 @@ a:hover .item strong {
 .picture {
   width: 100%;
   border-radius: 12px;
+}
+.picture[src$='logo.svg'] {
+  padding: 16%;
+  background-image: none;
+  object-fit: contain;
 }
 video.picture {
   background: #000;

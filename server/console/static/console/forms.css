@@ -20,7 +20,13 @@ textarea {
   resize: vertical;
 }
 .field textarea {
-  height: 96px;
+  min-height: 96px;
+  field-sizing: content;
+}
+select {
+  padding-right: 36px;
+  background: var(--background) url('chevron.svg') right 12px center / 16px no-repeat;
+  appearance: none;
 }
 ::placeholder {
   color: var(--muted);

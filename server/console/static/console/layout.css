@@ -103,6 +103,23 @@ small {
 .brand img {
   width: 30px;
 }
+/* A popover on a phone. On a wider screen these rules show it in the sidebar. */
+.menu {
+  position: static;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 20px;
+  width: auto;
+  height: auto;
+  padding: 2px;
+  border: 0;
+  background: none;
+  color: inherit;
+}
+.sidebar .menu-button {
+  display: none;
+}
 .sidebar nav {
   display: grid;
   gap: 4px;
@@ -196,32 +213,5 @@ small {
   }
   .with-aside > aside {
     order: -1;
-  }
-}
-
-@media (width < 760px) {
-  body {
-    flex-direction: column;
-  }
-  .sidebar {
-    position: static;
-    flex: none;
-    gap: 12px;
-    height: auto;
-    padding: 16px;
-    border-right: 0;
-    border-bottom: 1px solid var(--border);
-  }
-  .sidebar nav {
-    display: flex;
-    overflow-x: auto;
-  }
-  .account {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 6px 16px;
-  }
-  #content {
-    padding: 16px;
   }
 }

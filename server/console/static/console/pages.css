@@ -130,6 +130,10 @@ blockquote {
   flex-basis: 65%;
 }
 
+#picture-preview {
+  max-width: 340px;
+}
+
 .checklist,
 .tips {
   display: grid;

@@ -16,6 +16,7 @@
 .weeks {
   position: relative;
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
   max-height: 62vh;
   overflow-y: auto;

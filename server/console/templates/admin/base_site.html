@@ -14,17 +14,21 @@
   <link rel="stylesheet" href="{% static 'console/pages.css' %}">
   <script type="module" src="{% static 'console/unsaved-changes.js' %}"></script>
   {% block extrahead %}{% endblock %}
+  <link rel="stylesheet" href="{% static 'console/narrow-screens.css' %}">
 </head>
 <body>
   {% block body %}
     <a class="skip-link" href="#content">Skip to the content</a>
     <header class="sidebar">
       <a class="brand" href="{% url 'admin:index' %}"><img src="{% static 'console/logo.svg' %}" alt="">Fernwell</a>
-      {% navigation %}
-      <div class="account">
-        <span class="muted">{{ user.email }}</span>
-        <a href="{% url 'admin:password_change' %}">Change password</a>
-        <form method="post" action="{% url 'admin:logout' %}">{% csrf_token %}<button class="link">Sign out</button></form>
+      <button class="button menu-button" popovertarget="menu">Menu</button>
+      <div class="menu" id="menu" popover>
+        {% navigation %}
+        <div class="account">
+          <span class="muted">{{ user.email }}</span>
+          <a href="{% url 'admin:password_change' %}">Change password</a>
+          <form method="post" action="{% url 'admin:logout' %}">{% csrf_token %}<button class="link">Sign out</button></form>
+        </div>
       </div>
     </header>
     <main id="content">

@@ -5,7 +5,7 @@
 
 {% block page_actions %}
   {% if has_add_permission %}
-    <a class="button primary" href="{% url opts|admin_urlname:'add' %}">{% firstof add_label "Add a "|add:opts.verbose_name %}</a>
+    <a class="button primary" href="{% url opts|admin_urlname:'add' %}">{{ add_label }}</a>
   {% else %}
     <a class="button primary" href="{% url 'admin:uploads' %}">Upload videos</a>
   {% endif %}
@@ -29,7 +29,9 @@
       {% result_list cl %}
       {% pagination cl %}
     </form>
+  {% elif cl.has_active_filters or cl.query %}
+    {% include "console/includes/empty_state.html" with icon="table" heading="Nothing matches" text="Try other words, or clear the search and the filters." %}
   {% else %}
-    {% include "console/includes/empty_state.html" with icon="table" heading="Nothing here" text="Try another search, or add the first one with the button above." %}
+    {% include "console/includes/empty_state.html" with icon="table" heading="Nothing here yet" text="Add the first one with the button above." %}
   {% endif %}
 {% endblock %}

@@ -12,10 +12,10 @@
     <p class="notice notice-error">{{ failed_upload_count }} video{{ failed_upload_count|pluralize }} could not be processed. <a href="{% url 'admin:uploads' %}">See why</a></p>
   {% endif %}
   <div class="figures">
-    <a class="card" href="{{ sessions_url }}?status__exact=published"><strong>{{ session_counts.published|default:0 }}</strong>Published sessions</a>
-    <a class="card" href="{% url 'admin:catalogue_program_changelist' %}"><strong>{{ program_count }}</strong>Published programs</a>
-    <a class="card" href="{{ sessions_url }}?status__exact=draft"><strong>{{ session_counts.draft|default:0 }}</strong>Drafts</a>
-    <a class="card{% if reported_count %} urgent{% endif %}" href="{% url 'admin:comments' 'reported' %}"><strong>{{ reported_count }}</strong>Reported comments</a>
+    <a class="card" href="{{ sessions_url }}?status__exact=published"><strong>{{ session_counts.published|default:0 }}</strong>Published session{{ session_counts.published|default:0|pluralize }}</a>
+    <a class="card" href="{% url 'admin:catalogue_program_changelist' %}"><strong>{{ program_count }}</strong>Published program{{ program_count|pluralize }}</a>
+    <a class="card" href="{{ sessions_url }}?status__exact=draft"><strong>{{ session_counts.draft|default:0 }}</strong>Draft{{ session_counts.draft|default:0|pluralize }}</a>
+    <a class="card{% if reported_count %} urgent{% endif %}" href="{% url 'admin:comments' 'reported' %}"><strong>{{ reported_count }}</strong>Reported comment{{ reported_count|pluralize }}</a>
     <a class="card" href="{% url 'admin:comments' 'unanswered' %}"><strong>{{ unanswered_count }}</strong>Waiting for a reply</a>
   </div>
   <div class="columns">

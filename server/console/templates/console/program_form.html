@@ -1,5 +1,5 @@
 {% extends "console/item_form.html" %}
-{% load console static %}
+{% load static %}
 
 {% block extrahead %}
   {{ block.super }}
@@ -12,15 +12,7 @@
 {% block fieldsets %}
   <div class="with-aside">
     {{ block.super }}
-    <section class="card">
-      <h2>Picture</h2>
-      {% if original.thumbnail_key %}
-        <img class="picture" src="{{ original.thumbnail_key|full_thumbnail_url }}" alt="The current picture">
-      {% else %}
-        <div class="picture"></div>
-      {% endif %}
-      {% include "console/includes/field.html" with field=adminform.form.picture %}
-    </section>
+    {% include "console/includes/picture_card.html" with heading="Picture" %}
   </div>
 
   <div class="with-aside" id="program-builder" data-max-week="{{ max_week }}">

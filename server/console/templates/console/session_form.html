@@ -3,6 +3,11 @@
 
 {% block layout %}with-aside{% endblock %}
 
+{% block fieldsets %}
+  {{ block.super }}
+  {% include "console/includes/picture_card.html" with heading="Thumbnail" %}
+{% endblock %}
+
 {% block aside %}
   <aside class="stack">
     <section class="card">
