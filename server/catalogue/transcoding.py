@@ -6,7 +6,6 @@ killed, the lease expires and another worker starts again.
 
 import logging
 import uuid
-from datetime import timedelta
 from io import BytesIO
 
 from django.conf import settings
@@ -28,7 +27,6 @@ from catalogue.upload_files import (
 
 logger = logging.getLogger(__name__)
 
-LEASE_DURATION = timedelta(minutes=2)
 MAX_ATTEMPT_COUNT = 3
 DURATION_TOLERANCE_SEC = 2
 
@@ -54,7 +52,7 @@ def claim_next_upload() -> VideoUpload | None:
     upload = pending_uploads[0]
     delete_output_directory(upload.lease_id)
     upload.lease_id = uuid.uuid4()
-    upload.lease_ends_at = now + LEASE_DURATION
+    upload.lease_ends_at = now + settings.TRANSCODE_LEASE_DURATION
     upload.attempt_count += 1
     upload.progress_percent = 0
     upload.save(update_fields=["lease_id", "lease_ends_at", "attempt_count", "progress_percent"])
@@ -112,7 +110,8 @@ def select_leased_upload(upload: VideoUpload) -> QuerySet[VideoUpload]:
 
 def renew_lease(upload: VideoUpload, progress_percent: int) -> None:
     if not select_leased_upload(upload).update(
-        lease_ends_at=timezone.now() + LEASE_DURATION, progress_percent=progress_percent
+        lease_ends_at=timezone.now() + settings.TRANSCODE_LEASE_DURATION,
+        progress_percent=progress_percent,
     ):
         raise LeaseLostError
 

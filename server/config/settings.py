@@ -175,6 +175,7 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # Across all workers. One ffmpeg process uses several cores.
 MAX_CONCURRENT_TRANSCODES = env.int("MAX_CONCURRENT_TRANSCODES", default=1)
+TRANSCODE_LEASE_DURATION = timedelta(minutes=2)
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "queue-trial-reminders": {
         "task": "billing.tasks.queue_trial_reminders",
