@@ -18,6 +18,9 @@ MIN_DECODED_SIZE_PX = 2000
 LIST_SIZE_PX = 480
 JPEG_QUALITY = 85
 STRIP_HEIGHT_PX = 32
+MAX_SMALL_JPEG_BYTES = 4 * 1024 * 1024
+MAX_SMALL_JPEG_HEADER_BYTES = 8 * 1024
+JPEG_START_OF_SCAN = b"\xff\xda"
 
 SIZE_ERRORS = (Image.DecompressionBombError, Image.DecompressionBombWarning)
 # Pillow's decoders and its EXIF reader raise these for malformed data.
@@ -64,15 +67,17 @@ def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
 
 
 def is_small_jpeg(upload: IO[bytes]) -> bool:
-    """Whether the header describes a photo as the app sends it, which decodes to 17 MB at most."""
+    """Whether it is a photo as the app sends it, which decodes quickly and to 17 MB at most."""
+    content = upload.read(MAX_SMALL_JPEG_BYTES + 1)
+    upload.seek(0)
+    # The decoder's time and memory grow with the scan count and with the header's length.
+    if len(content) > MAX_SMALL_JPEG_BYTES or content.count(JPEG_START_OF_SCAN) != 1:
+        return False
     try:
-        image = Image.open(upload, formats=["JPEG"])
+        image = Image.open(BytesIO(content[:MAX_SMALL_JPEG_HEADER_BYTES]), formats=["JPEG"])
     except (*SIZE_ERRORS, *DECODING_ERRORS):
         return False
-    finally:
-        upload.seek(0)
-    is_baseline_rgb = image.mode == "RGB" and "progressive" not in image.info
-    return image.format == "JPEG" and is_baseline_rgb and max(image.size) <= FULL_SIZE_PX
+    return image.format == "JPEG" and image.mode == "RGB" and max(image.size) <= FULL_SIZE_PX
 
 
 def decode_image(upload: IO[bytes]) -> Image.Image:

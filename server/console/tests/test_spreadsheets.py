@@ -181,7 +181,7 @@ def test_edited_workbook_is_imported(coach_client, session, preview, confirm):
     assert Session.objects.get().title == "New title"
 
 
-@pytest.mark.parametrize("title", ["=SUM(1,2)", "+1", "-1", "@A1"])
+@pytest.mark.parametrize("title", ["#N/A", "=SUM(1,2)", "+1", "-1", "@A1"])
 def test_exported_text_never_becomes_a_formula(coach_client, title):
     SessionFactory(title=title)
 

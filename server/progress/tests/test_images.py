@@ -162,6 +162,7 @@ def test_50_megapixel_jpeg_is_decoded_at_a_quarter_of_its_size(monkeypatch):
         pytest.param(build_image(image_format="PNG"), id="png"),
         pytest.param(build_image((2049, 8)), id="large-jpeg"),
         pytest.param(build_image(progressive=True), id="progressive-jpeg"),
+        pytest.param(build_image(comment="a" * 9000), id="jpeg-with-long-header"),
     ],
 )
 def test_api_process_decodes_no_other_picture_than_the_apps(user_client, monkeypatch, content):
