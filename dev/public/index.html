@@ -20,6 +20,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web also gives a list's style to its RefreshControl, which doubles a flip. */
+      div:has(> [data-testid='comment-list']) {
+        transform: none !important;
+      }
     </style>
   </head>
   <body>

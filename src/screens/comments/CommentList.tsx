@@ -11,6 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { useRequiredAccount } from '../../context/AuthContext';
 import type { Comment } from '../../domain/models';
 import type { CommentThread } from '../../hooks/useComments';
@@ -67,7 +68,7 @@ export function CommentList({ sessionId, thread }: CommentListProps) {
       {thread.error && isOnline && (
         <View role="alert" style={styles.failure}>
           <AppText variant="caption" style={styles.failureText}>
-            We couldn&apos;t update the comments.
+            We couldn’t update the comments.
           </AppText>
           <Button
             label="Retry"
@@ -80,6 +81,7 @@ export function CommentList({ sessionId, thread }: CommentListProps) {
       )}
       <FlatList
         ref={listRef}
+        testID="comment-list"
         inverted
         data={thread.comments}
         renderItem={renderRow}
@@ -99,6 +101,7 @@ export function CommentList({ sessionId, thread }: CommentListProps) {
             />
           ) : null
         }
+        refreshControl={<PullToRefresh onRefresh={thread.refresh} />}
         initialNumToRender={12}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

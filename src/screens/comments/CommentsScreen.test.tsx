@@ -87,18 +87,18 @@ describe('reading', () => {
     expect(await screen.findByText('Missed')).toBeOnTheScreen();
   });
 
-  test.each([['an empty thread', 0, 'No comments yet']])(
-    'pulling refreshes %s',
-    async (_description, commentCount, loadedText) => {
-      const phone = await renderThread({ comments: buildNotes(commentCount) });
-      await screen.findByText(loadedText);
-      phone.comments.push(buildComment({ text: 'Missed' }));
+  test.each([
+    ['an empty thread', 0, 'No comments yet'],
+    ['a thread with comments', 1, 'Note 1'],
+  ])('pulling refreshes %s', async (_description, commentCount, loadedText) => {
+    const phone = await renderThread({ comments: buildNotes(commentCount) });
+    await screen.findByText(loadedText);
+    phone.comments.push(buildComment({ text: 'Missed' }));
 
-      await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
+    await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
 
-      expect(await screen.findByText('Missed')).toBeOnTheScreen();
-    },
-  );
+    expect(await screen.findByText('Missed')).toBeOnTheScreen();
+  });
 
   test('offline, the stored page is readable and posting is disabled', async () => {
     const phone = await createThreadPhone();
@@ -117,7 +117,7 @@ describe('reading', () => {
     const phone = await createThreadPhone({ comments: buildNotes(1) });
     phone.server.addRoute(LIST_ROUTE, () => buildErrorReply(500, 'server_error'));
     launchApp(phone, THREAD_PATH);
-    await screen.findByText("We couldn't load the comments");
+    await screen.findByText('We couldn’t load the comments');
 
     phone.server.addRoute(LIST_ROUTE, phone.listComments);
     await pressButton('Retry');

@@ -92,7 +92,7 @@ function ThreadPlaceholder({ thread }: { thread: CommentThread }) {
   if (!thread.error) return <MemberListSkeleton />;
   return (
     <ErrorState
-      title="We couldn't load the comments"
+      title="We couldn’t load the comments"
       message={
         isOnline
           ? getErrorMessage(thread.error)
