@@ -29,7 +29,7 @@ test('a membership goes through trial, expiry, purchase, grace, renewal and canc
   await openProfile(page);
   await expect(page.getByText('Monthly membership')).toBeVisible();
 
-  await simulateEvent(page, 'Simulate grace', "Payment didn't go through");
+  await simulateEvent(page, 'Simulate grace', 'Payment didn’t go through');
   await simulateEvent(page, 'Simulate renewal', 'Monthly membership');
   await simulateEvent(page, 'Simulate cancellation', 'Membership cancelled');
 });

@@ -8,7 +8,7 @@ import {
   signIn,
   withDevPanel,
 } from '../support/app';
-import { inspectSkeleton, inspectText } from '../support/inspectScreen';
+import { inspectScreen, inspectSkeleton, inspectText } from '../support/inspectScreen';
 import { callApi, createMember, getDemoMember, PASSWORD } from '../support/members';
 import { createLongText, stubApiRequests, stubSqliteReads } from '../support/screenStates';
 
@@ -95,12 +95,17 @@ test('invalid forms', async ({ page }) => {
   await page.getByRole('radio', { name: 'I gave birth' }).click();
   await pressButton(page, 'Save');
   await inspectText(page, 'Choose the day you gave birth.', 'stage-edit-errors');
-  await page.goto('/delete-account');
+});
+
+test('a refused deletion scrolls to its error on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, await createMember(), '/delete-account');
   await fillField(page, 'Password', 'not her password');
   await pressButton(page, 'Delete my account');
   await inspectText(page, 'Delete everything?', 'account-delete-confirmation');
   await pressButton(page, 'Delete for good');
-  await inspectText(page, /password.*(right|wrong|correct|match)/i, 'account-delete-refused');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await inspectScreen(page, 'account-delete-refused');
 });
 
 test('a general member’s stage, health information and changes', async ({ page }) => {

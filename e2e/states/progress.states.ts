@@ -89,7 +89,7 @@ test('large totals, long titles and every measurement', async ({ page }) => {
 
   await signIn(page, member, '/progress');
   await inspectText(page, '201,600', 'progress-stats-large-totals');
-  await page.getByRole('button', { name: /Yesterday/ }).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'History' }).evaluate((title) => title.scrollIntoView());
   await inspectText(page, 'History', 'progress-history-long-text');
   await page.getByRole('tab', { name: 'Measurements' }).click();
   await inspectText(page, /^−14 kg since/, 'progress-measurements-all-fields');

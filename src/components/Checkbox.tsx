@@ -6,6 +6,9 @@ import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const BOX_SIZE = 24;
+export const CHECKBOX_LABEL_OFFSET = BOX_SIZE + spacing.sm;
+
 interface CheckboxProps {
   label: string;
   isChecked: boolean;
@@ -30,7 +33,9 @@ export function Checkbox({ label, isChecked, onChange, error }: CheckboxProps) {
           {label}
         </AppText>
       </Touchable>
-      <ErrorText message={error} />
+      <View style={styles.error}>
+        <ErrorText message={error} />
+      </View>
     </View>
   );
 }
@@ -43,8 +48,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   box: {
-    width: 24,
-    height: 24,
+    width: BOX_SIZE,
+    height: BOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 6,
@@ -54,4 +59,5 @@ const styles = StyleSheet.create({
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
   invalid: { borderColor: colors.error },
   label: { flex: 1 },
+  error: { marginLeft: CHECKBOX_LABEL_OFFSET },
 });

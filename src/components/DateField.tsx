@@ -11,8 +11,6 @@ interface DateFieldProps extends FieldFrameProps {
   onChange: (date: string) => void;
   minimumDate?: string;
   maximumDate?: string;
-  /** Where the picker opens while `value` is empty; today by default. */
-  initialDate?: string;
   /** Replaces the default "2 June 2027". */
   valueText?: string;
   trailing?: ReactNode;
@@ -27,7 +25,6 @@ export function DateField({
   onChange,
   minimumDate,
   maximumDate,
-  initialDate,
   valueText,
   ...fieldProps
 }: DateFieldProps) {
@@ -38,7 +35,7 @@ export function DateField({
       mode="date"
       value={date}
       valueText={valueText ?? (date ? format(date, 'd MMMM yyyy') : 'Choose a date')}
-      initialValue={parseOptionalDate(initialDate) ?? new Date()}
+      initialValue={new Date()}
       minimumDate={parseOptionalDate(minimumDate)}
       maximumDate={parseOptionalDate(maximumDate)}
       onChange={(pickedDate) => onChange(format(pickedDate, 'yyyy-MM-dd'))}

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { radii, spacing } from '../theme';
 import { illustrations, type IllustrationName } from '../theme/illustrations';
 import { AppText } from './AppText';
@@ -22,14 +23,14 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
-  const imageSize = Math.min(160, Math.round(useWindowDimensions().height * 0.19));
+  const isShort = useIsShortScreen();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShort && styles.compactContainer]}>
       <Image
         source={illustrations[illustration]}
         accessibilityLabel=""
         aria-hidden
-        style={[styles.image, { width: imageSize, height: imageSize }]}
+        style={[styles.image, isShort && styles.compactImage]}
       />
       <AppText variant="subheading" role="heading" align="center">
         {title}
@@ -52,7 +53,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
     paddingHorizontal: spacing.sm,
   },
-  image: { borderRadius: radii.pill, marginBottom: spacing.sm },
+  compactContainer: { gap: spacing.xs, paddingVertical: spacing.xs },
+  image: { width: 160, height: 160, borderRadius: radii.pill, marginBottom: spacing.sm },
+  compactImage: { width: 88, height: 88, marginBottom: spacing.xs },
   message: { maxWidth: 280 },
   action: { minWidth: 190, paddingHorizontal: spacing.xl, marginTop: spacing.sm },
 });

@@ -10,7 +10,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   onRetry,
-  title = "We couldn't load this",
+  title = 'We couldn’t load this',
   message = 'Check your connection and try again.',
   isRetrying,
 }: ErrorStateProps) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -23,13 +24,14 @@ export function SegmentedControl<Value extends string | number>({
   isLabelVisible,
   role = 'radio',
 }: SegmentedControlProps<Value>) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.field}>
       {isLabelVisible && <AppText variant="label">{label}</AppText>}
       <View
         role={role === 'tab' ? 'tablist' : 'radiogroup'}
         aria-label={label}
-        style={styles.track}
+        style={[styles.track, hasLargeText && styles.wrapping]}
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

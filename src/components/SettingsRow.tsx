@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,14 +32,19 @@ export function SettingsRow({
   isDisabled,
   ...accessibilityProps
 }: SettingsRowProps) {
+  // Large text takes the icon's width, and moves the value below the label.
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} size={20} color={isDestructive ? 'error' : 'accent'} />}
+      {icon && !hasLargeText && (
+        <Icon name={icon} size={20} color={isDestructive ? 'error' : 'accent'} />
+      )}
       <View style={styles.text}>
         <AppText color={isDestructive ? 'error' : 'text'}>{label}</AppText>
         {description ? <AppText variant="caption">{description}</AppText> : null}
+        {value && hasLargeText ? <AppText color="muted">{value}</AppText> : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <AppText color="muted" align="right" style={styles.value}>
           {value}
         </AppText>

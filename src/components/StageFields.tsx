@@ -5,6 +5,7 @@ import { AUDIENCE_LABELS, listOptions, USER_LEVEL_OPTIONS } from '../domain/labe
 import { getDueDateRange } from '../domain/profileValidation';
 import type { StageFormValues } from '../domain/stageForm';
 import { getPostpartumWeek, getPregnancyWeek } from '../domain/stageWeeks';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useNow } from '../hooks/useNow';
 import { Badge } from './Badge';
 import { ChipField } from './ChipField';
@@ -83,12 +84,15 @@ interface StageDateFieldProps {
 
 function StageDateField({ name, getWeek, ...dateFieldProps }: StageDateFieldProps) {
   const [{ value }, { error, touched }, { setValue }] = useField<string>(name);
+  const hasLargeText = useHasLargeText();
+  const weekText = value && !error ? `Week ${getWeek(value)}` : undefined;
   return (
     <DateField
       {...dateFieldProps}
       value={value || null}
       onChange={(date) => setValue(date)}
-      trailing={value && !error ? <Badge label={`Week ${getWeek(value)}`} /> : undefined}
+      trailing={weekText && !hasLargeText ? <Badge label={weekText} /> : undefined}
+      hint={hasLargeText ? weekText : undefined}
       error={touched || value ? error : undefined}
     />
   );

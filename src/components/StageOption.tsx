@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { colors, radii, spacing } from '../theme';
 import type { IllustrationName } from '../theme/illustrations';
 import { AppText } from './AppText';
@@ -22,6 +24,8 @@ export function StageOption({
   isSelected,
   onPress,
 }: StageOptionProps) {
+  const isShort = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role="radio"
@@ -31,9 +35,14 @@ export function StageOption({
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <Thumbnail illustration={illustration} style={styles.image} />
+      {!hasLargeText && (
+        <Thumbnail
+          illustration={illustration}
+          style={[styles.image, isShort && styles.compactImage]}
+        />
+      )}
       <View style={styles.text}>
-        <AppText variant="section">{title}</AppText>
+        <AppText variant={isShort ? 'bodyStrong' : 'section'}>{title}</AppText>
         <AppText variant="caption">{description}</AppText>
       </View>
       <Icon
@@ -59,5 +68,6 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   image: { width: 64, height: 64, marginRight: spacing.xxs },
+  compactImage: { width: 44, height: 44, marginRight: 0 },
   text: { flex: 1, gap: spacing.xxs },
 });

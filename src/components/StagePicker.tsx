@@ -14,7 +14,7 @@ const STAGE_OPTIONS: (StageContent & { stage: StageName })[] = [
   {
     stage: 'pregnant',
     title: 'I’m pregnant',
-    description: 'Week by week, up to the birth',
+    description: 'Week by week, to the birth',
     illustration: 'pregnant',
   },
   {

@@ -16,7 +16,7 @@ test.each<[Partial<Entitlement>, string, string, string]>([
   ],
   [
     { status: 'grace' },
-    "Payment didn't go through",
+    'Payment didn’t go through',
     'Update it by 20 January 2027 to keep your access',
     'manage',
   ],

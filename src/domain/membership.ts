@@ -31,7 +31,7 @@ export function describeMembership(entitlement: Entitlement): MembershipSummary 
         : { title: 'Monthly membership', detail: `Active until ${endDate}`, action: MANAGE_ACTION };
     case 'grace':
       return {
-        title: "Payment didn't go through",
+        title: 'Payment didn’t go through',
         detail: `Update it by ${endDate} to keep your access`,
         action: { kind: 'manage', label: 'Update' },
       };

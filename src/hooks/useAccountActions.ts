@@ -21,7 +21,7 @@ export function useSignOutMutation() {
   const confirmSignOut = () =>
     confirm({
       title: 'Sign out?',
-      message: "We'll save everything to your account, then remove it from this phone.",
+      message: 'We’ll save everything to your account, then remove it from this phone.',
       icon: 'log-out-outline',
       confirmLabel: 'Sign out',
     });

@@ -1,4 +1,4 @@
-import { Formik } from 'formik';
+import { FormikProvider, useFormik } from 'formik';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -14,6 +14,7 @@ import { useDialog } from '../../context/DialogContext';
 import { currentPasswordFormSchema } from '../../domain/authForms';
 import { useDeleteAccountMutation, useExportMutation } from '../../hooks/useAccountActions';
 import { useOpenSubscriptionManagement } from '../../hooks/useBilling';
+import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 
 export function DeleteAccountScreen() {
   const { confirm } = useDialog();
@@ -24,66 +25,68 @@ export function DeleteAccountScreen() {
   const confirmDeletion = () =>
     confirm({
       title: 'Delete everything?',
-      message: "This can't be undone.",
+      message: 'This can’t be undone.',
       icon: 'trash-outline',
       confirmLabel: 'Delete for good',
       cancelLabel: 'Keep my account',
       isDestructive: true,
     });
 
+  const form = useFormik({
+    initialValues: { password: '', deleteComments: false },
+    validationSchema: currentPasswordFormSchema,
+    async onSubmit(values, helpers) {
+      if (!(await confirmDeletion())) return;
+      await deleteAccount
+        .mutateAsync(values)
+        .catch((error) => showSubmitFailure(error, values, helpers));
+    },
+  });
+  const scrollRef = useScrollToEnd(form.submitCount > 0 && !form.isValid && !form.isSubmitting);
+
   return (
-    <Formik
-      initialValues={{ password: '', deleteComments: false }}
-      validationSchema={currentPasswordFormSchema}
-      onSubmit={async (values, helpers) => {
-        if (!(await confirmDeletion())) return;
-        await deleteAccount
-          .mutateAsync(values)
-          .catch((error) => showSubmitFailure(error, values, helpers));
-      }}
-    >
-      {({ values, setFieldValue, submitForm }) => (
-        <ScrollScreen
-          header={<ScreenHeader title="Delete account" />}
-          footer={
-            <PinnedActions>
-              <FormFailure />
-              <Button
-                label="Delete my account"
-                variant="destructive"
-                isLoading={deleteAccount.isPending}
-                onPress={submitForm}
-              />
-            </PinnedActions>
-          }
-        >
-          <AppText color="body">
-            This erases your dates, workouts, notes, plans, measurements and photos, from Fernwell
-            and from your phones. Your comments stay, without your name.
-          </AppText>
-          <SettingsGroup title="Before you go">
-            <SettingsRow
-              icon="card"
-              label="Cancel your subscription"
-              description="Deleting your account doesn't stop store billing. Cancel it separately."
-              onPress={openManagement}
+    <FormikProvider value={form}>
+      <ScrollScreen
+        scrollRef={scrollRef}
+        header={<ScreenHeader title="Delete account" />}
+        footer={
+          <PinnedActions>
+            <FormFailure />
+            <Button
+              label="Delete my account"
+              variant="destructive"
+              isLoading={deleteAccount.isPending}
+              onPress={form.submitForm}
             />
-            <SettingsRow
-              icon="download"
-              label="Export my data"
-              description="Keep a copy of everything, photos included."
-              isLoading={exportData.isPending}
-              onPress={exportData.mutate}
-            />
-          </SettingsGroup>
-          <PasswordField />
-          <Checkbox
-            label="Erase my comments too"
-            isChecked={values.deleteComments}
-            onChange={(isChecked) => setFieldValue('deleteComments', isChecked)}
+          </PinnedActions>
+        }
+      >
+        <AppText color="body">
+          This erases your dates, workouts, notes, plans, measurements and photos, from Fernwell and
+          from your phones. Your comments stay, without your name.
+        </AppText>
+        <SettingsGroup title="Before you go">
+          <SettingsRow
+            icon="card"
+            label="Cancel your subscription"
+            description="Deleting your account doesn’t stop store billing. Cancel it separately."
+            onPress={openManagement}
           />
-        </ScrollScreen>
-      )}
-    </Formik>
+          <SettingsRow
+            icon="download"
+            label="Export my data"
+            description="Keep a copy of everything, photos included."
+            isLoading={exportData.isPending}
+            onPress={exportData.mutate}
+          />
+        </SettingsGroup>
+        <PasswordField />
+        <Checkbox
+          label="Erase my comments too"
+          isChecked={form.values.deleteComments}
+          onChange={(isChecked) => form.setFieldValue('deleteComments', isChecked)}
+        />
+      </ScrollScreen>
+    </FormikProvider>
   );
 }

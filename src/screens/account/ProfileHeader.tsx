@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { LEVEL_LABELS, STAGE_LABELS } from '../../domain/labels';
 import type { Profile, Stage } from '../../domain/models';
 import { getStageWeek } from '../../domain/stageWeeks';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 
@@ -17,11 +18,12 @@ interface ProfileHeaderProps {
 
 export function ProfileHeader({ profile, stage, onEdit }: ProfileHeaderProps) {
   const week = getStageWeek(stage, useNow());
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.header}>
-      <Avatar name={profile.displayName} size={64} tone="accent" />
+      <Avatar name={profile.displayName} size={isNarrow ? 52 : 64} tone="accent" />
       <View style={styles.text}>
-        <AppText variant="heading" role="heading" numberOfLines={3}>
+        <AppText variant={isNarrow ? 'subheading' : 'heading'} role="heading" numberOfLines={3}>
           {profile.displayName}
         </AppText>
         <AppText variant="caption">
@@ -34,6 +36,6 @@ export function ProfileHeader({ profile, stage, onEdit }: ProfileHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingTop: spacing.sm },
   text: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { launchApp, renderApp } from '../../../test/renderApp';
 import { createTestPhone, type TestPhone } from '../../../test/testPhone';
 import { fillField, pressButton } from '../../../test/userActions';
 import { createProgress, moveProgress } from '../../domain/playback';
+import { createApiBilling } from '../../services/billing/apiBilling';
 import { queuePhotoUpload } from '../../services/photos/photoQueue';
 import { RESUME_STATES } from '../../services/playback/resumeStates';
 
@@ -45,6 +46,18 @@ test('"Hide weight and calories" is saved to the profile', async () => {
   await waitFor(() =>
     expect(server.records.list('profiles')).toMatchObject([{ hideBodyMetrics: true }]),
   );
+});
+
+test('a profile that cannot be read offers Retry', async () => {
+  const phone = createTestPhone();
+  await phone.signIn();
+  const connection = await phone.services.sqlDriver.open('account-user.db');
+  await connection.execute("UPDATE records SET body = 'not JSON' WHERE type = 'profiles'");
+  phone.isOffline.set(true);
+
+  launchApp(phone, 'profile');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 test('signing out returns to Welcome', async () => {
@@ -159,6 +172,20 @@ describe('account deletion', () => {
 
     await findWelcome();
     expect(services.sqlDriver.listDatabaseNames()).toEqual(['device.db']);
+  });
+
+  test('a failure to open the store is reported', async () => {
+    await renderApp({
+      path: 'delete-account',
+      createBilling: (dependencies) => ({
+        ...createApiBilling(dependencies),
+        openManagement: () => Promise.reject(new Error('No store app')),
+      }),
+    });
+
+    await pressButton('Cancel your subscription');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   });
 
   test('a wrong password is reported on its field', async () => {

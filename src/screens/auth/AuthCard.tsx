@@ -6,6 +6,7 @@ import { FadeIn } from '../../components/FadeIn';
 import { Logo } from '../../components/Logo';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, radii, spacing, tints } from '../../theme';
 
 interface AuthCardProps {
@@ -17,12 +18,15 @@ interface AuthCardProps {
 
 /** A screen with one centred, translucent card. */
 export function AuthCard({ title, subtitle, header = <ScreenHeader />, children }: AuthCardProps) {
+  const isShort = useIsShortScreen();
   return (
     <ScrollScreen header={header} contentStyle={styles.content}>
       <FadeIn style={styles.card}>
-        <View style={styles.mark}>
-          <Logo size={36} hasWordmark={false} />
-        </View>
+        {!isShort && (
+          <View style={styles.mark}>
+            <Logo size={36} hasWordmark={false} />
+          </View>
+        )}
         <View style={styles.titles}>
           <AppText variant="heading" role="heading" align="center">
             {title}

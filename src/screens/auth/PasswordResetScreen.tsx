@@ -82,7 +82,7 @@ export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>
             <AuthCard
               header={header}
               title="Forgot your password?"
-              subtitle="It happens. We'll email you a six-digit code."
+              subtitle="It happens. We’ll email you a code."
             >
               <EmailField />
               <SubmitButton label="Send my code" />
@@ -108,7 +108,7 @@ export function PasswordResetScreen({ route }: StackScreenProps<'PasswordReset'>
             <AuthCard
               header={header}
               title="Choose a new password"
-              subtitle="You'll be signed out on your other phones."
+              subtitle="You’ll be signed out on your other phones."
             >
               <PasswordField label="New password" isNew />
               <SubmitButton label="Save and sign in" />

@@ -16,7 +16,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const subtitle =
     cause === 'session_expired'
       ? 'Please sign in again. Your changes are safe on this phone.'
-      : 'Sign in to pick up where you left off.';
+      : 'Pick up where you left off.';
 
   return (
     <Formik

@@ -1,16 +1,17 @@
 import { useField, useFormikContext } from 'formik';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Checkbox } from '../../components/Checkbox';
+import { Checkbox, CHECKBOX_LABEL_OFFSET } from '../../components/Checkbox';
 import { FormTextField } from '../../components/FormTextField';
 import { PinnedActions } from '../../components/PinnedActions';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StagePicker } from '../../components/StagePicker';
 import type { StageFormValues } from '../../domain/stageForm';
 import { useOperatorLinks } from '../../hooks/useOperatorLinks';
+import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { spacing } from '../../theme';
 import { SubmitButton } from './credentialFields';
 
@@ -18,13 +19,7 @@ export function SignUpDetailsStep({ header }: { header: ReactNode }) {
   const { values, isSubmitting } = useFormikContext<StageFormValues>();
   const [consent, consentMeta, consentHelpers] = useField<boolean>('healthDataConsent');
   const { openPrivacy } = useOperatorLinks();
-  const scrollRef = useRef<ScrollView>(null);
-
-  // On a small phone, the errors of the date, the name and the consent are below the visible area.
-  const hasSubmittedStage = Boolean(consentMeta.touched && values.stage) && !isSubmitting;
-  useEffect(() => {
-    if (hasSubmittedStage) scrollRef.current?.scrollToEnd();
-  }, [hasSubmittedStage]);
+  const scrollRef = useScrollToEnd(Boolean(consentMeta.touched && values.stage) && !isSubmitting);
 
   return (
     <ScrollScreen
@@ -40,7 +35,7 @@ export function SignUpDetailsStep({ header }: { header: ReactNode }) {
         <AppText variant="title" role="heading">
           Where are you today?
         </AppText>
-        <AppText color="muted">{"We'll suggest sessions that suit you."}</AppText>
+        <AppText color="muted">We’ll suggest sessions that suit you.</AppText>
       </View>
       <StagePicker />
       <FormTextField
@@ -72,6 +67,10 @@ export function SignUpDetailsStep({ header }: { header: ReactNode }) {
 
 const styles = StyleSheet.create({
   titles: { gap: spacing.xxs },
-  consent: { marginBottom: -spacing.md },
-  privacyLink: { alignSelf: 'flex-start', marginLeft: 34, marginTop: -spacing.xs },
+  consent: { marginBottom: -spacing.sm },
+  privacyLink: {
+    alignSelf: 'flex-start',
+    marginLeft: CHECKBOX_LABEL_OFFSET,
+    marginTop: -spacing.xs,
+  },
 });

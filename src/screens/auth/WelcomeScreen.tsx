@@ -32,10 +32,10 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
     >
       <View style={styles.group}>
         <AppText variant={isNarrow ? 'heading' : 'display'} role="heading" align="center">
-          {'Feel strong at every\nstage of motherhood'}
+          Feel strong at every stage&nbsp;of motherhood
         </AppText>
         <AppText color="muted" align="center">
-          Coached sessions at home, from 5 minutes.
+          Coached sessions at home, from&nbsp;5&nbsp;minutes.
         </AppText>
       </View>
       <View style={styles.group}>

@@ -14,6 +14,7 @@ import { formatShortDate } from '../../domain/dateFormats';
 import type { UserBlock } from '../../domain/models';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useIsOnline } from '../../hooks/useConnectivity';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
 import { useUnblockMutation, useUserBlocksQuery } from '../../hooks/useUserBlocks';
@@ -38,7 +39,7 @@ export function BlockedMembersScreen() {
       <EmptyState
         illustration="meditation"
         title="No one is blocked"
-        message="To stop seeing someone's comments, tap the three dots beside one and choose Block."
+        message="To stop seeing someone’s comments, tap the three dots beside one and choose Block."
       />
     );
   }
@@ -52,7 +53,7 @@ export function BlockedMembersScreen() {
         ListHeaderComponent={
           blocks?.length ? (
             <AppText variant="caption" style={styles.introduction}>
-              You don&apos;t see these members&apos; comments. They aren&apos;t told.
+              You don’t see these members’ comments. They aren’t told.
             </AppText>
           ) : null
         }
@@ -69,6 +70,7 @@ function BlockedMemberRow({ block }: { block: UserBlock }) {
   const { showToast, showError } = useToast();
   const isOnline = useIsOnline();
   const now = useNow();
+  const hasLargeText = useHasLargeText();
 
   async function unblockMember() {
     try {
@@ -80,8 +82,8 @@ function BlockedMemberRow({ block }: { block: UserBlock }) {
   }
 
   return (
-    <Card style={styles.row}>
-      <Avatar name={block.displayName} />
+    <Card style={[styles.card, !hasLargeText && styles.row]}>
+      {!hasLargeText && <Avatar name={block.displayName} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {block.displayName}
@@ -104,6 +106,7 @@ function BlockedMemberRow({ block }: { block: UserBlock }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
   introduction: { paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  text: { flex: 1 },
+  card: { gap: 12, padding: 12 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

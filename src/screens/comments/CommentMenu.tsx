@@ -24,7 +24,7 @@ function getActionCopy(action: CommentAction, { authorName }: Comment): ActionCo
       label: 'Delete comment',
       confirmation: {
         title: 'Delete your comment?',
-        message: "It goes for everyone, and can't be brought back.",
+        message: 'It goes for everyone, and can’t be brought back.',
         confirmLabel: 'Delete',
       },
       successMessage: 'Comment deleted',
@@ -34,7 +34,7 @@ function getActionCopy(action: CommentAction, { authorName }: Comment): ActionCo
       label: 'Hide comment',
       confirmation: {
         title: 'Hide this comment?',
-        message: "Members won't see it. You can restore it in the coaches' console.",
+        message: 'Members won’t see it. You can restore it in the coaches’ console.',
         confirmLabel: 'Hide',
       },
       successMessage: 'Hidden from members',
@@ -44,7 +44,7 @@ function getActionCopy(action: CommentAction, { authorName }: Comment): ActionCo
       label: 'Report comment',
       confirmation: {
         title: 'Report this comment?',
-        message: `Report anything unkind, unsafe or spam. ${authorName} won't know it was you.`,
+        message: `Report anything unkind, unsafe or spam. ${authorName} won’t know it was you.`,
         confirmLabel: 'Report',
       },
       successMessage: 'Thank you for telling us',
@@ -55,7 +55,7 @@ function getActionCopy(action: CommentAction, { authorName }: Comment): ActionCo
       confirmation: {
         title: `Block ${authorName}?`,
         message:
-          "You won't see their comments, and they won't be told. Undo it any time in Profile.",
+          'You won’t see their comments, and they won’t be told. Undo it any time in Profile.',
         confirmLabel: 'Block',
       },
       successMessage: `${authorName} is blocked`,
@@ -102,7 +102,7 @@ export function CommentMenu({ sessionId, comment, onClose }: CommentMenuProps) {
     <MenuSheet
       isVisible={comment !== null}
       onClose={onClose}
-      title={target.authorId === user.id ? 'Your comment' : `${target.authorName}'s comment`}
+      title={target.authorId === user.id ? 'Your comment' : `${target.authorName}’s comment`}
       subtitle={isOnline ? undefined : 'These need a connection.'}
       items={items}
     />

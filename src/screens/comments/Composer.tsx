@@ -12,7 +12,7 @@ import { colors, sizes, spacing, typography } from '../../theme';
 import { AuthorNameSheet } from './AuthorNameSheet';
 import { useComposerForm, type ComposerOptions } from './useComposerForm';
 
-const OFFLINE_NOTICE = "You can post when you're back online.";
+const OFFLINE_NOTICE = 'You can post when you’re back online.';
 
 export function Composer(options: ComposerOptions) {
   const form = useComposerForm(options);

@@ -9,6 +9,7 @@ import { hasAccess } from '../../domain/access';
 import type { Comment } from '../../domain/models';
 import { useStoredDraftQuery } from '../../hooks/useCommentDraft';
 import { useEntitlementQuery } from '../../hooks/useEntitlement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radii, sizes } from '../../theme';
 import { Composer } from './Composer';
 
@@ -21,6 +22,7 @@ interface ThreadProps {
 export function ThreadFooter({ isClosed, ...threadProps }: ThreadProps & { isClosed: boolean }) {
   const navigation = useNavigation();
   const entitlement = useEntitlementQuery().data;
+  const hasLargeText = useHasLargeText();
 
   if (isClosed) {
     return (
@@ -33,7 +35,7 @@ export function ThreadFooter({ isClosed, ...threadProps }: ThreadProps & { isClo
   }
   if (entitlement && !hasAccess(entitlement)) {
     return (
-      <PinnedActions direction="row">
+      <PinnedActions direction={hasLargeText ? 'column' : 'row'}>
         <AppText variant="caption" color="body" style={styles.prompt}>
           You can read along. Posting comes with a membership.
         </AppText>
@@ -41,7 +43,7 @@ export function ThreadFooter({ isClosed, ...threadProps }: ThreadProps & { isClo
           size="small"
           label={entitlement.isTrialAvailable ? 'Try it free' : 'Subscribe'}
           onPress={() => navigation.navigate('Paywall')}
-          style={styles.button}
+          style={!hasLargeText && styles.button}
         />
       </PinnedActions>
     );
@@ -62,6 +64,6 @@ function RestoredComposer({ sessionId, comments }: ThreadProps) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { flex: 1, alignSelf: 'center' },
+  prompt: { flexGrow: 1, flexShrink: 1, alignSelf: 'center' },
   button: { alignSelf: 'center' },
 });

@@ -7,9 +7,12 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { formatPrice } from '../../domain/membership';
 import type { Offer } from '../../domain/models';
 import type { CachedResource } from '../../hooks/useCachedResource';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { colors, radii, spacing } from '../../theme';
 
 export function OfferCard({ offer, detail }: { offer: CachedResource<Offer>; detail: string }) {
+  const hasLargeText = useHasLargeText();
+  const cardStyle = [styles.card, !hasLargeText && styles.row];
   if (offer.isLoading) {
     return (
       <SkeletonGroup>
@@ -19,9 +22,9 @@ export function OfferCard({ offer, detail }: { offer: CachedResource<Offer>; det
   }
   if (!offer.data) {
     return (
-      <Card style={styles.row}>
+      <Card style={cardStyle}>
         <AppText color="body" style={styles.text}>
-          {"We couldn't load the price."}
+          We couldn’t load the price.
         </AppText>
         <Button
           label="Retry"
@@ -34,14 +37,14 @@ export function OfferCard({ offer, detail }: { offer: CachedResource<Offer>; det
     );
   }
   return (
-    <Card variant="hero" style={[styles.row, styles.highlighted]}>
+    <Card variant="hero" style={[cardStyle, styles.highlighted]}>
       <View style={styles.text}>
         <AppText variant="bodyStrong">Monthly</AppText>
         <AppText variant="caption" color="body">
           {detail}
         </AppText>
       </View>
-      <AppText variant="title">
+      <AppText variant="title" style={styles.price}>
         {formatPrice(offer.data)}
         <AppText variant="caption" color="body">
           {` / ${offer.data.period}`}
@@ -52,7 +55,9 @@ export function OfferCard({ offer, detail }: { offer: CachedResource<Offer>; det
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  card: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  price: { flexShrink: 0 },
   highlighted: { borderColor: colors.accent },
-  text: { flex: 1, minWidth: 90 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

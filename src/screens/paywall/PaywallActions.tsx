@@ -14,9 +14,10 @@ import { usePaywallActions } from './usePaywallActions';
 interface PaywallActionsProps {
   entitlement: Entitlement | undefined;
   isTrialOffered: boolean;
+  hasDivider: boolean;
 }
 
-export function PaywallActions({ entitlement, isTrialOffered }: PaywallActionsProps) {
+export function PaywallActions({ entitlement, isTrialOffered, hasDivider }: PaywallActionsProps) {
   const navigation = useNavigation();
   const account = useAccount();
   const { supportEmail = 'our support team', openSupport } = useOperatorLinks();
@@ -25,7 +26,7 @@ export function PaywallActions({ entitlement, isTrialOffered }: PaywallActionsPr
 
   if (!account) {
     return (
-      <PinnedActions hasDivider={false}>
+      <PinnedActions hasDivider={hasDivider}>
         <Button label="Create my account" onPress={() => navigation.navigate('SignUp')} />
         <Button label="Sign in" variant="text" onPress={() => navigation.navigate('SignIn')} />
       </PinnedActions>
@@ -47,7 +48,7 @@ export function PaywallActions({ entitlement, isTrialOffered }: PaywallActionsPr
     return (
       <>
         <AppText variant="caption" color="body" align="center">
-          {`Subscribing in the app isn't available yet. Write to ${supportEmail} and we'll help you.`}
+          {`Subscribing in the app isn’t available yet. Write to ${supportEmail} and we’ll help you.`}
         </AppText>
         <Button label="Contact support" icon="mail" onPress={openSupport} />
       </>
@@ -55,7 +56,7 @@ export function PaywallActions({ entitlement, isTrialOffered }: PaywallActionsPr
   }
 
   return (
-    <PinnedActions hasDivider={false}>
+    <PinnedActions hasDivider={hasDivider}>
       {notice && (
         <AppText
           role="alert"

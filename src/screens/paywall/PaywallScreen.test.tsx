@@ -38,12 +38,12 @@ test('starting the trial opens Home', async () => {
 test('without a store, the Paywall gives the support contact in place of Subscribe', async () => {
   await renderApp({ path: 'subscribe', entitlement: LAPSED });
 
-  await screen.findByText(/isn't available yet. Write to support@fernwell.example/);
+  await screen.findByText(/isn’t available yet. Write to support@fernwell.example/);
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 });
 
 test.each([
-  ['isRefused', /couldn't complete the purchase/],
+  ['isRefused', /couldn’t complete the purchase/],
   ['isCancelled', /Purchase cancelled/],
   ['isPending', /waiting for approval/],
 ] as const)('a purchase with %s stays on the Paywall and says why', async (switchName, message) => {

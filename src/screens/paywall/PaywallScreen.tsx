@@ -1,9 +1,8 @@
 import { addDays } from 'date-fns/addDays';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { HeroImage } from '../../components/HeroImage';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -14,15 +13,15 @@ import { formatCount } from '../../domain/text';
 import { useOfferQuery } from '../../hooks/useBilling';
 import { useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useEntitlementQuery } from '../../hooks/useEntitlement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useNow } from '../../hooks/useNow';
 import { useOperatorLinks } from '../../hooks/useOperatorLinks';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { OfferCard } from './OfferCard';
 import { PaywallActions } from './PaywallActions';
-
-// Below this window height the picture shrinks, so that the price shows without scrolling.
-const COMPACT_HEIGHT = 700;
+import { PaywallHero } from './PaywallHero';
 
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>) {
   const { data: entitlement } = useEntitlementQuery();
@@ -30,7 +29,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const offer = useOfferQuery();
   const links = useOperatorLinks();
   const now = useNow();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
 
   const isTrialOffered = entitlement?.isTrialAvailable ?? true;
   const trialDays = isTrialOffered ? offer.data?.trialDays : undefined;
@@ -51,6 +51,15 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     else navigation.goBack();
   }
 
+  // With large text there is no picture, and the actions scroll: pinned, they would fill the screen.
+  const actions = (
+    <PaywallActions
+      entitlement={entitlement}
+      isTrialOffered={isTrialOffered}
+      hasDivider={isShort && !hasLargeText}
+    />
+  );
+
   return (
     <ScrollScreen
       header={
@@ -59,25 +68,26 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
           right={<IconButton icon="close" label="Close" variant="overlay" onPress={dismiss} />}
         />
       }
-      hero={
-        <HeroImage illustration="warrior" heightRatio={height < COMPACT_HEIGHT ? 0.2 : 0.34}>
-          <AppText variant="title" role="heading">
-            {getTitle()}
-          </AppText>
-        </HeroImage>
-      }
-      footer={<PaywallActions entitlement={entitlement} isTrialOffered={isTrialOffered} />}
-      contentStyle={styles.content}
+      hero={hasLargeText ? null : <PaywallHero title={getTitle()} />}
+      footer={hasLargeText ? null : actions}
+      contentStyle={[styles.content, isShort && styles.compactContent]}
     >
-      <View style={styles.benefits}>
+      {hasLargeText && (
+        <AppText variant="title" role="heading">
+          {getTitle()}
+        </AppText>
+      )}
+      <View style={{ gap: isShort ? spacing.xs : spacing.sm }}>
         {[
           librarySize,
           'Pregnancy and postpartum, week by week',
           'No commitment, cancel at any time',
         ].map((benefit) => (
           <View key={benefit} style={styles.line}>
-            <Icon name="checkmark-circle" size={22} color="accent" />
-            <AppText style={styles.lineText}>{benefit}</AppText>
+            <Icon name="checkmark-circle" size={isShort ? 18 : 22} color="accent" />
+            <AppText variant={isShort ? 'caption' : 'body'} color="body" style={styles.lineText}>
+              {benefit}
+            </AppText>
           </View>
         ))}
       </View>
@@ -92,14 +102,15 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
       {membership ? (
         <Footnote
           icon="information-circle-outline"
-          text={`${membership.title} · ${membership.detail}`}
+          text={`${membership.title}\n${membership.detail}`}
         />
       ) : (
         <Footnote
           icon="notifications-outline"
-          text="We'll remind you 2 days before the trial ends. Nothing is charged unless you subscribe."
+          text="We’ll remind you 2 days before the trial ends. Nothing is charged unless you subscribe."
         />
       )}
+      {hasLargeText && <View style={styles.inlineActions}>{actions}</View>}
       <View style={styles.legalLinks}>
         <Button label="Terms" variant="text" size="small" onPress={links.openTerms} />
         <Button label="Privacy" variant="text" size="small" onPress={links.openPrivacy} />
@@ -121,14 +132,15 @@ function Footnote({ icon, text }: { icon: IconName; text: string }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
-  benefits: { gap: spacing.sm },
+  compactContent: { gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lineText: { flex: 1 },
+  inlineActions: { marginHorizontal: -spacing.gutter },
   legalLinks: {
     flexDirection: 'row',
     justifyContent: 'center',
     gap: spacing.lg,
     marginTop: 'auto',
-    marginBottom: -spacing.lg,
+    marginBottom: -spacing.sm,
   },
 });

@@ -20,7 +20,7 @@ const FAILURE_NOTICES: Record<BillingFailureReason, PaywallNotice> = {
     isError: false,
   },
   unavailable: {
-    message: "The store couldn't complete the purchase. Nothing was charged.",
+    message: 'The store couldn’t complete the purchase. Nothing was charged.',
     isError: true,
   },
 };

@@ -141,7 +141,7 @@ test('Retry loads the week after the catalogue failed', async () => {
   await phone.signIn();
   phone.server.addRoute('GET /catalogue', () => ({ status: 404 }));
   launchApp(phone, 'planner');
-  await screen.findByText("We couldn't load this");
+  await screen.findByText('We couldn’t load this');
 
   phone.server.addRoute('GET /catalogue', () => ({ body: phone.server.state.catalogue }));
   await pressButton('Retry');

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useState } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { FormScreen } from '../../components/FormScreen';
@@ -11,9 +10,10 @@ import { createStageFormSchema, toStageFormValues } from '../../domain/stageForm
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useNow } from '../../hooks/useNow';
 import { useSaveStage } from '../../hooks/useSaveStage';
+import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { MemberRecords, type MemberRecordsProps } from './MemberRecords';
 
-const TITLE = 'Where are you today?';
+const TITLE = 'Edit my stage';
 
 export function EditStageScreen() {
   return <MemberRecords title={TITLE}>{(records) => <StageForm {...records} />}</MemberRecords>;
@@ -37,13 +37,7 @@ function StageForm({ profile, stage }: MemberRecordsProps) {
       }),
   });
   const { allowLeaving } = useDiscardGuard(form.dirty);
-
-  // On a small phone the date field and its error lie below the visible area.
-  const scrollRef = useRef<ScrollView>(null);
-  const { submitCount, isValid } = form;
-  useEffect(() => {
-    if (submitCount > 0 && !isValid) scrollRef.current?.scrollToEnd();
-  }, [submitCount, isValid]);
+  const scrollRef = useScrollToEnd(form.submitCount > 0 && !form.isValid && !form.isSubmitting);
 
   return (
     <FormScreen title={TITLE} form={form} scrollRef={scrollRef}>

@@ -10,6 +10,7 @@ import { describeStageWeek } from '../../domain/home';
 import { AUDIENCE_LABELS, LEVEL_LABELS, STAGE_LABELS } from '../../domain/labels';
 import type { Audience, Profile, Stage } from '../../domain/models';
 import { getGentleModeEndDate } from '../../domain/safety';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 import type { IllustrationName } from '../../theme/illustrations';
 import type { MemberRecordsProps } from './MemberRecords';
@@ -26,6 +27,11 @@ function getIllustration(stage: Stage, profile: Profile): IllustrationName {
   return AUDIENCE_ILLUSTRATIONS[profile.preferredAudience];
 }
 
+/** Leaves the card's whole width to large text. */
+function CardImage({ illustration }: { illustration: IllustrationName }) {
+  return useHasLargeText() ? null : <Thumbnail illustration={illustration} style={styles.image} />;
+}
+
 export function StageCard({ profile, stage, now }: MemberRecordsProps & { now: Date }) {
   const stageWeek = describeStageWeek(stage, now);
   const level = LEVEL_LABELS[profile.level];
@@ -33,7 +39,7 @@ export function StageCard({ profile, stage, now }: MemberRecordsProps & { now: D
   return (
     <Card variant="hero" style={styles.card}>
       <View style={styles.row}>
-        <Thumbnail illustration={getIllustration(stage, profile)} style={styles.image} />
+        <CardImage illustration={getIllustration(stage, profile)} />
         <View style={styles.text}>
           <AppText variant="subheading" role="heading">
             {stageWeek?.title ?? STAGE_LABELS[stage.stage]}
@@ -53,7 +59,7 @@ export function GentleModeCard({ stage, onTurnOff }: { stage: Stage; onTurnOff: 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Thumbnail illustration="meditation" style={styles.image} />
+        <CardImage illustration="meditation" />
         <View style={styles.text}>
           <AppText variant="subheading" role="heading">
             Take all the time you need

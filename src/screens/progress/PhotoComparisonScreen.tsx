@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -14,6 +15,7 @@ import {
   type Comparison,
   type GalleryPhoto,
 } from '../../domain/photos';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useGalleryPhotos } from '../../hooks/usePhotos';
 import type { StackScreenProps } from '../../navigation/types';
@@ -52,6 +54,7 @@ function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; default
   const now = useNow();
   // At least a portrait photo's 3:4, so that a short screen scrolls instead of cropping the head.
   const sliderHeight = ((useWindowDimensions().width - 2 * spacing.gutter) * 4) / 3;
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   const [mode, setMode] = useState<keyof typeof MODE_LABELS>('sideBySide');
   const [activeSide, setActiveSide] = useState<Side>('before');
   const [chosenIds, setChosenIds] = useState<Partial<Record<Side, string>>>({});
@@ -66,14 +69,16 @@ function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; default
         {mode === 'slider' ? (
           <ComparisonSlider before={getPhoto('before')} after={getPhoto('after')} />
         ) : (
-          SIDE_OPTIONS.map(({ value: side }) => (
-            <PhotoImage
-              key={side}
-              photo={getPhoto(side)}
-              size="full"
-              label={describePhoto(getPhoto(side))}
-              style={styles.half}
-            />
+          SIDE_OPTIONS.map(({ value: side, label }) => (
+            <View key={side} style={styles.half}>
+              <PhotoImage
+                photo={getPhoto(side)}
+                size="full"
+                label={describePhoto(getPhoto(side))}
+                style={styles.image}
+              />
+              <Badge tone="overlay" label={label} style={styles.badge} />
+            </View>
           ))
         )}
       </View>
@@ -88,7 +93,7 @@ function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; default
               icon="calendar-outline"
               isSelected={side === activeSide}
               onPress={() => setActiveSide(side)}
-              style={styles.side}
+              style={[styles.side, { flexBasis }]}
             />
           );
         })}
@@ -106,7 +111,9 @@ function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; default
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: 220, flexDirection: 'row', gap: spacing.xs },
-  half: { flex: 1, alignSelf: 'center', aspectRatio: 9 / 16, borderRadius: radii.md },
+  half: { flex: 1, alignSelf: 'center', aspectRatio: 9 / 16 },
+  image: { flex: 1, borderRadius: radii.md },
+  badge: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   sides: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  side: { flexGrow: 1, flexBasis: 130 },
+  side: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { getErrorMessage } from '../../../services/api/apiError';
 import { spacing } from '../../../theme';
 
 /** Stands in for the photos until the server's list has been fetched once. */
@@ -11,6 +12,7 @@ export function PhotosPlaceholder({ refreshQuery }: { refreshQuery: UseQueryResu
     return (
       <ErrorState
         title="We couldn’t load your photos"
+        message={getErrorMessage(refreshQuery.error)}
         isRetrying={refreshQuery.isFetching}
         onRetry={() => void refreshQuery.refetch()}
       />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { groupPhotoRows, hasTwoDates } from '../../../domain/photos';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useGalleryPhotos, usePhotoRefreshQuery } from '../../../hooks/usePhotos';
 import { spacing } from '../../../theme';
 import { ProgressList } from '../ProgressList';
@@ -16,10 +17,11 @@ export function PhotosTab({ onAdd }: { onAdd: () => void }) {
   const navigation = useNavigation();
   const photos = useGalleryPhotos();
   const refreshQuery = usePhotoRefreshQuery();
+  const hasLargeText = useHasLargeText();
   const rows = useMemo(() => groupPhotoRows(photos ?? [], GRID_COLUMN_COUNT), [photos]);
 
   const header = (
-    <View style={styles.header}>
+    <View style={[styles.header, !hasLargeText && styles.headerRow]}>
       <PrivacyNote />
       {photos && hasTwoDates(photos) && (
         <Button
@@ -58,10 +60,6 @@ export function PhotosTab({ onAdd }: { onAdd: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  header: { gap: spacing.sm },
+  headerRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

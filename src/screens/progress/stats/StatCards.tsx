@@ -45,8 +45,9 @@ interface StatCardsProps {
 }
 
 export function StatCards({ statistics, hideBodyMetrics }: StatCardsProps) {
-  const isNarrow = useIsNarrowScreen();
-  const flexBasis = useHasLargeText() ? '100%' : '40%';
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowScreen() && !hasLargeText;
+  const flexBasis = hasLargeText ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {listStats(statistics, hideBodyMetrics).map(
