@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { SyncRequest } from '../../src/domain/models';
 import { API_URL } from './environment';
 import { PASSWORD, type Member } from './members';
 
@@ -31,6 +32,15 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   };
   await page.addInitScript(reportConnectivity, !isOffline);
   await page.evaluate(reportConnectivity, !isOffline);
+}
+
+/** Makes the server reject every log that `page` sends. The app's forms accept only valid ones. */
+export async function invalidateSentLogs(page: Page): Promise<void> {
+  await page.route(`${API_URL}/sync`, (route) => {
+    const request: SyncRequest = route.request().postDataJSON();
+    request.changes.workoutLogs?.forEach((log) => Object.assign(log, { loadsKg: 900 }));
+    return route.continue({ postData: request });
+  });
 }
 
 /** Opens the dev panel, runs `action` and closes the panel. */

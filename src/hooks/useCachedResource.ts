@@ -40,7 +40,7 @@ export function useCachedResource<Data>({
     staleTime: staleTimeMs,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
-    // List rows read the catalogue too; a failed refresh must not be repeated for each new row.
+    // A resource with a stale time has many readers, and each must not repeat a failed refresh.
     retryOnMount: staleTimeMs === 0,
     async queryFn({ signal }) {
       const document = await fetchDocument(stored);

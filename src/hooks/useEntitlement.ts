@@ -20,7 +20,7 @@ export function useEntitlementQuery(): CachedResource<Entitlement> {
   });
 }
 
-/** False for a visitor and a lapsed member. Makes no request, so list rows may call it. */
+/** False for a visitor and a lapsed member. Makes no request. */
 export function useHasAccess(): boolean {
   const account = useAccount();
   const { data: entitlement, isPending } = useDocumentQuery(ENTITLEMENT);
