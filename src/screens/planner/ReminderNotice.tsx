@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import type { PlanEntry } from '../../domain/plans';
 import { useHasAccess } from '../../hooks/useEntitlement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNow } from '../../hooks/useNow';
 import {
   useEnableRemindersMutation,
@@ -44,11 +45,12 @@ export function ReminderNotice({ entries }: { entries: readonly PlanEntry[] }) {
 }
 
 function Notice({ message, action }: { message: string; action: ButtonProps }) {
+  const hasLargeText = useHasLargeText();
   return (
-    <Card style={styles.notice}>
-      <Icon name="notifications-off-outline" size={20} color="warning" />
-      <View style={styles.message}>
-        <AppText variant="caption" color="body">
+    <Card style={[styles.notice, !hasLargeText && styles.row]}>
+      <View style={[styles.row, styles.message]}>
+        <Icon name="notifications-off-outline" size={20} color="warning" />
+        <AppText variant="caption" color="body" style={styles.message}>
           {message}
         </AppText>
       </View>
@@ -58,11 +60,7 @@ function Notice({ message, action }: { message: string; action: ButtonProps }) {
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
-  message: { flex: 1 },
+  notice: { paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

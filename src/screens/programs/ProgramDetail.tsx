@@ -148,6 +148,6 @@ export function ProgramDetail({ data, summary }: { data: ProgramsData; summary: 
 }
 
 const styles = StyleSheet.create({
-  planButton: { borderRadius: radii.md },
+  planButton: { height: 'auto', borderRadius: radii.md },
   mainButton: { flex: 1 },
 });

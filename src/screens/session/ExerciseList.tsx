@@ -11,7 +11,7 @@ import { listExercises } from '../../domain/exercises';
 import type { Session } from '../../domain/models';
 import { formatCount } from '../../domain/text';
 import { useSessionDetailQuery } from '../../hooks/useCatalogue';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -33,7 +33,7 @@ export function ExerciseList({ session }: { session: Session }) {
         <SettingsRow
           icon="cloud-offline-outline"
           label="Exercises"
-          description="We couldn't load the list."
+          description="We couldn’t load the list."
           value="Retry"
           trailing={null}
           isLoading={isRefreshing}
@@ -58,13 +58,19 @@ export function ExerciseList({ session }: { session: Session }) {
       <SettingsGroup>
         {exercises.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((exercise, index) => (
           <View key={exercise.startSec} accessible style={styles.row}>
-            <AppText variant="control" color="accent" isTabular style={styles.number}>
+            <AppText
+              variant="control"
+              color="accent"
+              isTabular
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.number}
+            >
               {index + 1}
             </AppText>
             <AppText color="text" style={styles.name}>
               {exercise.exerciseName}
             </AppText>
-            <AppText variant="caption" isTabular>
+            <AppText variant="caption" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {formatTimer(exercise.endSec - exercise.startSec)}
             </AppText>
           </View>

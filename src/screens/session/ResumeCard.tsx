@@ -9,6 +9,7 @@ import { formatTimer } from '../../domain/durations';
 import type { Session } from '../../domain/models';
 import { getRemainingSec } from '../../domain/playback';
 import { useAttemptSave } from '../../hooks/useAttemptSave';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useCloseResumeStateMutation, useResumeState } from '../../hooks/useResumeState';
 import { spacing } from '../../theme';
 
@@ -18,6 +19,7 @@ export function ResumeCard({ session }: { session: Session }) {
   const closeResumeState = useCloseResumeStateMutation();
   const attemptSave = useAttemptSave();
   const { showToast } = useToast();
+  const hasLargeText = useHasLargeText();
   if (!resumeState || !session.published) return null;
 
   const startOver = async () => {
@@ -26,7 +28,7 @@ export function ResumeCard({ session }: { session: Session }) {
   };
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !hasLargeText && styles.row]}>
       <View style={styles.progress}>
         <AppText variant="bodyStrong" isTabular>
           {formatTimer(getRemainingSec(resumeState))} left
@@ -48,6 +50,7 @@ export function ResumeCard({ session }: { session: Session }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  progress: { flex: 1, gap: spacing.xs },
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  progress: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

@@ -10,6 +10,7 @@ import { PlanSessionSheet } from '../../components/PlanSessionSheet';
 import { Touchable } from '../../components/Touchable';
 import type { Session } from '../../domain/models';
 import { formatCount } from '../../domain/text';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePlaySession } from '../../hooks/usePlaySession';
 import { useResumeState } from '../../hooks/useResumeState';
@@ -28,7 +29,8 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
   const { needsSubscription, unavailableReason } = useSessionAvailability(session);
   const resumeState = useResumeState(session.id);
   const isNarrowScreen = useIsNarrowScreen();
-  const isLocked = needsSubscription || unavailableReason !== null;
+  const hasLargeText = useHasLargeText();
+  const playIcon = needsSubscription || unavailableReason ? 'lock-closed' : 'play';
   const [isPlanSheetVisible, setIsPlanSheetVisible] = useState(false);
 
   function openPlanSheet() {
@@ -40,7 +42,8 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
     <PinnedActions direction="row">
       <Button
         label={resumeState ? 'Continue' : 'Play'}
-        icon={isLocked ? 'lock-closed' : 'play'}
+        icon={hasLargeText ? undefined : playIcon}
+        size={hasLargeText ? 'small' : 'regular'}
         variant={unavailableReason ? 'secondary' : 'primary'}
         onPress={() => playSession(session, programId)}
         style={styles.playButton}
@@ -64,18 +67,15 @@ export function SessionActions({ session, programId, commentCount }: SessionActi
   );
 }
 
-function SecondaryAction({
-  icon,
-  label,
-  shortLabel = label,
-  onPress,
-}: {
+interface SecondaryActionProps {
   icon: IconName;
   label: string;
   /** Replaces the visible `label` where there is little room. */
   shortLabel?: string;
   onPress: () => void;
-}) {
+}
+
+function SecondaryAction({ icon, label, shortLabel = label, onPress }: SecondaryActionProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.secondaryAction}>
       <Icon name={icon} size={20} />
@@ -87,7 +87,7 @@ function SecondaryAction({
 }
 
 const styles = StyleSheet.create({
-  playButton: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
+  playButton: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xxs, borderRadius: radii.md },
   secondaryAction: {
     alignItems: 'center',
     justifyContent: 'center',
