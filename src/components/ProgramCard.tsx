@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AUDIENCE_LABELS } from '../domain/labels';
-import { describeProgram, type ProgramSummary } from '../domain/programSummary';
+import { describeProgram, getAudienceLabel, type ProgramSummary } from '../domain/programSummary';
 import { useHasAccess } from '../hooks/useEntitlement';
 import { useSafetyPeriod } from '../hooks/useSafety';
 import { colors, radii, spacing } from '../theme';
@@ -34,9 +33,8 @@ export function ProgramCard({
   const navigation = useNavigation();
   const hasAccess = useHasAccess();
   const { program, state, progress } = summary;
-  // After a loss, no card calls her a mother.
-  const isAudienceHidden = useSafetyPeriod() === 'gentle' && program.audience === 'mothers';
-  const tag = customTag ?? (isAudienceHidden ? undefined : AUDIENCE_LABELS[program.audience]);
+  const safetyPeriod = useSafetyPeriod();
+  const tag = customTag ?? getAudienceLabel(program, safetyPeriod);
   const description = describeProgram(summary);
   const labelParts = [program.title, overline, tag, description, !hasAccess && 'Locked'];
   const openProgram = () => navigation.navigate('ProgramDetail', { programId: program.id });

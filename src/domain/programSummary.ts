@@ -1,5 +1,5 @@
 import { getDisplayMinutes } from './durations';
-import { LEVEL_LABELS } from './labels';
+import { AUDIENCE_LABELS, LEVEL_LABELS } from './labels';
 import type { Enrollment, Program, Session, StageName, WorkoutLog } from './models';
 import {
   getNextStep,
@@ -11,6 +11,7 @@ import {
   type ProgramWeek,
 } from './programProgress';
 import { type RecommendationContext, sortPrograms } from './recommendations';
+import type { SafetyPeriod } from './safety';
 import { formatCount } from './text';
 import { canFollowProgram, getCurrentProgramWeek } from './weekLocks';
 
@@ -87,6 +88,14 @@ export function isWeekLocked({ currentWeek }: ProgramSummary, week: number): boo
 
 export function countCompletedInWeek({ sessions }: ProgramWeek, progress: ProgramProgress): number {
   return sessions.filter(({ id }) => progress.completedSessionIds.has(id)).length;
+}
+
+/** Null for a mothers' program after a loss, when no screen calls the user a mother. */
+export function getAudienceLabel(
+  { audience }: Program,
+  period: SafetyPeriod | null,
+): string | null {
+  return period === 'gentle' && audience === 'mothers' ? null : AUDIENCE_LABELS[audience];
 }
 
 /** "12 weeks" or "28 sessions" */

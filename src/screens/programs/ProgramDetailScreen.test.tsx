@@ -133,6 +133,12 @@ test('opens the Paywall when a lapsed member plans her program', async () => {
   expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
 });
 
+test('does not name mothers after a loss', async () => {
+  await renderApp({ ...STEPS, stage: { pregnancyEndedDate: getDateFromToday(-7) } });
+
+  expect(await screen.findByText(/^2 sessions · Beginner/)).toBeVisible();
+});
+
 test('says when a program no longer exists', async () => {
   await renderApp({ ...CATALOGUE, path: 'programs/removed' });
 

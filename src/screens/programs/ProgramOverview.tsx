@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeroImage } from '../../components/HeroImage';
 import { ProgressBar } from '../../components/ProgressBar';
-import { AUDIENCE_LABELS, LEVEL_LABELS } from '../../domain/labels';
+import { LEVEL_LABELS } from '../../domain/labels';
 import {
   formatDurationRange,
   formatProgramLength,
+  getAudienceLabel,
   type ProgramSummary,
 } from '../../domain/programSummary';
 import { formatCount } from '../../domain/text';
+import { useSafetyPeriod } from '../../hooks/useSafety';
 import { spacing } from '../../theme';
 
 interface ProgramOverviewProps {
@@ -20,8 +22,9 @@ interface ProgramOverviewProps {
 
 export function ProgramOverview({ summary, children }: ProgramOverviewProps) {
   const { program, sessions, state, progress } = summary;
+  const safetyPeriod = useSafetyPeriod();
   const facts = [
-    AUDIENCE_LABELS[program.audience],
+    getAudienceLabel(program, safetyPeriod),
     formatProgramLength(summary),
     LEVEL_LABELS[program.level],
     formatDurationRange(sessions),
