@@ -17,7 +17,7 @@ export function CataloguePlaceholder() {
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       {error && !data ? (
         <ErrorState
-          title="The sessions didn't load"
+          title="The sessions didn’t load"
           message={
             isOnline
               ? getErrorMessage(error)

@@ -78,5 +78,5 @@ export function ProgramCelebration({ data: { summaries, context } }: { data: Pro
 
 const styles = StyleSheet.create({
   message: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  text: { gap: spacing.xs },
+  text: { alignSelf: 'stretch', gap: spacing.xs },
 });

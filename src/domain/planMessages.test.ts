@@ -22,7 +22,7 @@ test.each<[SaveOutcome, string]>([
   ],
   [
     { calendar: 'failed', reminder: 'denied' },
-    "Your calendar couldn't be updated. The reminder was skipped because notifications are off.",
+    'Your calendar couldn’t be updated. The reminder was skipped because notifications are off.',
   ],
 ])('the outcome %j reads "%s"', (outcome, expectedText) => {
   expect(describeSkippedParts(outcome)).toBe(expectedText);

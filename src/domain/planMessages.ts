@@ -21,13 +21,13 @@ export interface SaveOutcome {
 const CALENDAR_MESSAGES: Record<DeviceOutcome, string> = {
   ok: '',
   denied: 'The calendar was skipped because calendar access is off.',
-  failed: "Your calendar couldn't be updated.",
+  failed: 'Your calendar couldn’t be updated.',
 };
 
 const REMINDER_MESSAGES: Record<DeviceOutcome, string> = {
   ok: '',
   denied: 'The reminder was skipped because notifications are off.',
-  failed: "The reminder couldn't be set.",
+  failed: 'The reminder couldn’t be set.',
 };
 
 /** Empty when nothing was skipped. */
@@ -47,7 +47,7 @@ export function getReminderHint(
 ): string | undefined {
   const at = toInstant(values);
   if (logs.some((log) => log.sessionId === sessionId && isSameDay(log.startedAt, at))) {
-    return "You've already done this session today, so the plan counts as done and has no reminder.";
+    return 'You’ve already done this session today, so the plan counts as done and has no reminder.';
   }
   const isTooLate = values.reminderMin > 0 && getReminderTime(at, values.reminderMin) <= now;
   return isTooLate ? 'It starts too soon for this reminder.' : undefined;

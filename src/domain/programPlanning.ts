@@ -16,7 +16,7 @@ import { getSessionLocks } from './weekLocks';
 
 const PLANNED_WEEK_COUNT = 4;
 
-export interface WeeklySchedule {
+interface WeeklySchedule {
   /** 0 is Sunday. */
   weekdays: readonly Day[];
   time: ClockTime;

@@ -37,7 +37,7 @@ export function useOfferProgramPlanRemoval(): (programId: string) => Promise<voi
     if (planIds.length === 0) return;
     const isConfirmed = await confirm({
       title: `Remove ${formatCount(planIds.length, 'planned session')}?`,
-      message: "This program's reminders and calendar events are removed too.",
+      message: 'This program’s reminders and calendar events are removed too.',
       icon: 'calendar-outline',
       confirmLabel: 'Remove plans',
       cancelLabel: 'Keep plans',

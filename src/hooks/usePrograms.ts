@@ -15,7 +15,7 @@ export interface ProgramsData {
   summaries: ReadonlyMap<string, ProgramSummary>;
 }
 
-export interface ProgramsQuery {
+interface ProgramsQuery {
   data: ProgramsData | undefined;
   isError: boolean;
   isRetrying: boolean;

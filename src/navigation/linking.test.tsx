@@ -7,7 +7,7 @@ import { routes } from './routes';
 test.each([
   ['no-such-screen', /^Hello|^Good /],
   ['programs/unknown', 'This program is no longer available'],
-  ['sessions/unknown', "We can't find this session"],
+  ['sessions/unknown', 'We can’t find this session'],
   ['logs/unknown', 'This entry is gone'],
   ['measurement?measurementId=unknown', 'This entry is no longer here'],
   ['progress?tab=unknown', 'Your first session starts here'],

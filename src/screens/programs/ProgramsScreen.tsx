@@ -47,7 +47,7 @@ export function ProgramsScreen({ navigation }: TabScreenProps<'Programs'>) {
     return (
       <EmptyState
         title="No programs here yet"
-        message="New ones are on their way. There’s a single session for today in Search."
+        message="New ones are on their way. Until then, Search has every session."
         action={{ label: 'Find a session', onPress: () => navigation.navigate('Search') }}
       />
     );
@@ -73,6 +73,7 @@ export function ProgramsScreen({ navigation }: TabScreenProps<'Programs'>) {
         keyExtractor={({ program }) => program.id}
         renderItem={({ item }) => <ProgramCard summary={item} />}
         ListEmptyComponent={renderEmptyList()}
+        scrollEnabled={data !== undefined || isError}
         initialNumToRender={4}
         showsVerticalScrollIndicator={false}
         refreshControl={<PullToRefresh onRefresh={refreshAll} />}

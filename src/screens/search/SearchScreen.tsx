@@ -1,11 +1,9 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { TabTitle } from '../../components/TabTitle';
-import { TextField } from '../../components/TextField';
-import { MAX_QUERY_LENGTH } from '../../domain/search';
 import { spacing } from '../../theme';
 import { FilteredSessions } from './FilteredSessions';
 
@@ -25,30 +23,7 @@ function SearchContent() {
 
   return (
     <>
-      <TextField
-        label="Search sessions"
-        isLabelHidden
-        icon="search"
-        placeholder="Session, coach or activity"
-        value={query}
-        onChangeText={setQuery}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        trailing={
-          query !== '' && (
-            <IconButton
-              icon="close-circle"
-              label="Clear search"
-              variant="plain"
-              color="muted"
-              onPress={clearQuery}
-            />
-          )
-        }
-        style={styles.field}
-      />
+      <SearchField label="Search sessions" query={query} onChange={setQuery} style={styles.field} />
       <FilteredSessions query={deferredQuery} onClearQuery={clearQuery} />
     </>
   );

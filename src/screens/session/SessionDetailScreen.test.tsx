@@ -97,7 +97,7 @@ it('offers no Play for a withdrawn session', async () => {
 
 it('explains a link to an unknown session', async () => {
   await renderDetail({ path: 'sessions/unknown' });
-  expect(await screen.findByText("We can't find this session")).toBeOnTheScreen();
+  expect(await screen.findByText('We can’t find this session')).toBeOnTheScreen();
 });
 
 it('opens the plan sheet', async () => {

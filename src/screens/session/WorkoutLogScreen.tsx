@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider, useFormik } from 'formik';
+import { useFormik } from 'formik';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { FormScreen } from '../../components/FormScreen';
 import { IconButton } from '../../components/IconButton';
 import { LogFields } from '../../components/LogFields';
-import { PinnedActions } from '../../components/PinnedActions';
+import { RecordsPlaceholder } from '../../components/RecordsPlaceholder';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { SkeletonList } from '../../components/Skeleton';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import {
@@ -34,19 +32,18 @@ import { LogSummary } from './LogSummary';
 const TITLE = 'Your session';
 
 export function WorkoutLogScreen({ navigation, route }: StackScreenProps<'WorkoutLog'>) {
-  const { data: logs, isError, refetch } = useRecordsQuery('workoutLogs');
-  const profile = useProfileQuery().data;
+  const logsQuery = useRecordsQuery('workoutLogs');
+  const profileQuery = useProfileQuery();
   // The form keeps the version it opened, so a sync or a deletion never replaces typed text.
   const [opened, setOpened] = useState<LogFormProps | null>(null);
-  const log = logs?.find(({ id }) => id === route.params.logId);
+  const profile = profileQuery.data;
+  const log = logsQuery.data?.find(({ id }) => id === route.params.logId);
   if (!opened && log && profile) setOpened({ log, profile });
   if (opened) return <LogForm {...opened} />;
 
   return (
     <ScrollScreen header={<ScreenHeader title={TITLE} />}>
-      {isError && <ErrorState message="Please try again." onRetry={refetch} />}
-      {!isError && (!logs || log) && <SkeletonList rowCount={2} />}
-      {logs && !log && (
+      <RecordsPlaceholder queries={[logsQuery, profileQuery]}>
         <EmptyState
           title="This entry is gone"
           message="It may have been deleted on another phone."
@@ -55,7 +52,7 @@ export function WorkoutLogScreen({ navigation, route }: StackScreenProps<'Workou
             onPress: () => navigation.popTo('Tabs', { screen: 'Progress' }),
           }}
         />
-      )}
+      </RecordsPlaceholder>
     </ScrollScreen>
   );
 }
@@ -105,30 +102,21 @@ function LogForm({ log, profile: { units, hideBodyMetrics } }: LogFormProps) {
   }
 
   return (
-    <ScrollScreen
-      header={
-        <ScreenHeader
-          title={TITLE}
-          right={
-            <IconButton
-              icon="trash-outline"
-              label="Delete this entry"
-              color="error"
-              onPress={deleteLog}
-            />
-          }
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Save changes"
+      headerRight={
+        <IconButton
+          icon="trash-outline"
+          label="Delete this entry"
+          color="error"
+          onPress={deleteLog}
         />
-      }
-      footer={
-        <PinnedActions>
-          <Button label="Save changes" onPress={form.submitForm} isLoading={form.isSubmitting} />
-        </PinnedActions>
       }
     >
       <LogSummary log={latestLog} areCaloriesHidden={hideBodyMetrics} />
-      <FormikProvider value={form}>
-        <LogFields units={units} />
-      </FormikProvider>
-    </ScrollScreen>
+      <LogFields units={units} />
+    </FormScreen>
   );
 }

@@ -9,7 +9,7 @@ import type { Calendar, CalendarEvent } from '../device/calendar';
 import { planningMutex } from './planningMutex';
 
 /** A plan's tie to this phone's calendar. It is never synced. */
-export interface CalendarLink {
+interface CalendarLink {
   planId: string;
   /** The plan's "Add to calendar" switch. A disabled link lasts until its event is deleted. */
   isEnabled: boolean;
