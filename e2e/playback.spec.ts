@@ -1,10 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { setPlaybackRate } from './support/app';
+import { getButton, setPlaybackRate } from './support/app';
 import { createMember, getDemoMember, syncRecords } from './support/members';
 import {
   FAST_PLAYBACK_RATE,
-  getButton,
   getServerLogs,
   openSession,
   playUntil,

@@ -1,10 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { setOffline, setPlaybackRate } from './support/app';
+import { getButton, setOffline, setPlaybackRate } from './support/app';
 import { callApi, createMember } from './support/members';
 import {
   FAST_PLAYBACK_RATE,
-  getButton,
   getElapsedSec,
   getServerLogs,
   openSession,

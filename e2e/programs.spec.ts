@@ -1,9 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { formatShortDate } from '../src/domain/dateFormats';
-import { setOffline, signIn } from './support/app';
+import { getButton, setOffline, signIn } from './support/app';
 import { createMember, syncRecords, type Member } from './support/members';
-import { completeSession, getButton } from './support/player';
+import { completeSession } from './support/player';
 import { enrollMember, findProgram, getDateFromToday } from './support/programs';
 
 async function getEnrollments(member: Member) {

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { PlannedSession } from '../../src/domain/models';
-import { findSession, getCatalogue, syncRecords, type Member } from './members';
+import { findSession, syncRecords, type Member } from './members';
+import { findProgram } from './programs';
 
 /** Wednesday 13 January 2027, 10:00 in Paris. */
 const PLANNER_NOW = '2027-01-13T09:00:00.000Z';
@@ -32,8 +33,7 @@ export async function createPlan(
 
 /** Resolves with the program's id. */
 export async function enrollInProgram(member: Member, title: string): Promise<string> {
-  const program = (await getCatalogue()).programs.find((candidate) => candidate.title === title);
-  if (!program) throw new Error(`The catalogue has no program with title "${title}"`);
+  const program = await findProgram(title);
   const startedAt = RECORD_FIELDS.updatedAt;
   await syncRecords(member, {
     enrollments: [{ ...RECORD_FIELDS, id: program.id, startedAt, status: 'active' }],

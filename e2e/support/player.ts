@@ -1,13 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { WorkoutLog } from '../../src/domain/models';
-import { setPlaybackRate, signIn, withDevPanel } from './app';
+import { pressButton, setPlaybackRate, signIn, withDevPanel } from './app';
 import { findSession, syncRecords, type Member } from './members';
 
 export const FAST_PLAYBACK_RATE = 16;
-
-export const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Presses the Play or Continue button of Session detail. */
 export async function pressPlay(page: Page): Promise<void> {
@@ -47,7 +44,7 @@ export async function seekTo(page: Page, ratio: number): Promise<void> {
 export async function completeSession(page: Page): Promise<void> {
   await playUntil(page, 62);
   await seekTo(page, 0.93);
-  await getButton(page, 'Save my session').click();
+  await pressButton(page, 'Save my session');
   await expect(page.locator('video')).toHaveCount(0);
 }
 
