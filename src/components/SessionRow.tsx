@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatMinutes } from '../domain/durations';
 import { formatEquipment, LEVEL_LABELS } from '../domain/labels';
 import type { Session } from '../domain/models';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { describeAvailability, useSessionAvailability } from '../hooks/useSessionAvailability';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
@@ -43,6 +44,7 @@ export const SessionRow = memo(function SessionRow({
   trailing = <FavouriteButton session={session} />,
 }: SessionRowProps) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const availability = useSessionAvailability(session);
   const { unavailableReason } = availability;
   const labelParts = [
@@ -65,7 +67,11 @@ export const SessionRow = memo(function SessionRow({
         onPress={handlePress}
         style={styles.body}
       >
-        <SessionThumbnail session={session} availability={availability} style={styles.thumbnail} />
+        <SessionThumbnail
+          session={session}
+          availability={availability}
+          style={[styles.thumbnail, hasLargeText && styles.narrowThumbnail]}
+        />
         <View style={styles.text}>
           <AppText
             variant="bodyStrong"
@@ -100,5 +106,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm, paddingVertical: 7 },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
   thumbnail: { width: '37%', maxWidth: 132, aspectRatio: 3 / 2 },
+  narrowThumbnail: { width: '28%' },
   text: { flex: 1, gap: spacing.xxs },
 });

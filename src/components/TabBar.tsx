@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { colors, COMPACT_FONT_SCALE, gradients, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ const TAB_ICONS: Record<string, IconName> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const maxFontScale = useIsNarrowScreen() ? 1 : COMPACT_FONT_SCALE;
   return (
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <LinearGradient colors={gradients.tabBarFade} locations={[0, 0.4, 1]} style={styles.fade} />
@@ -49,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {route.name}
               </AppText>
