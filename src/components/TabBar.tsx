@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { colors, COMPACT_FONT_SCALE, gradients, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** The five labels just fit this width at the default text size, so they grow only with the width. */
+const MIN_SCREEN_WIDTH = 320;
 
 const TAB_ICONS: Record<string, IconName> = {
   Home: 'home',
@@ -17,7 +19,8 @@ const TAB_ICONS: Record<string, IconName> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const maxFontScale = useIsNarrowScreen() ? 1 : COMPACT_FONT_SCALE;
+  const { width } = useWindowDimensions();
+  const maxFontScale = Math.min(Math.max(width / MIN_SCREEN_WIDTH, 1), COMPACT_FONT_SCALE);
   return (
     <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <LinearGradient colors={gradients.tabBarFade} locations={[0, 0.4, 1]} style={styles.fade} />
