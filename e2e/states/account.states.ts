@@ -111,7 +111,7 @@ test('a refused deletion scrolls to its error on a small phone', async ({ page }
 test('a general member’s stage, health information and changes', async ({ page }) => {
   await signIn(page, await getDemoMember('father'), '/profile/stage');
   await inspectText(page, 'Change my stage', 'stage-general');
-  await pressButton(page, 'When to stop and call');
+  await page.goto('/health');
   await inspectText(page, 'After a birth', 'health-information-general');
   await page.goto('/sync-issues');
   await inspectText(page, 'All in order', 'sync-issues-empty');

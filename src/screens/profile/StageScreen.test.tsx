@@ -117,6 +117,14 @@ test('the warning symptoms stay available in gentle mode', async () => {
   expect(await screen.findByText('Heavy bleeding')).toBeVisible();
 });
 
+test('a general member is not told when to call a midwife', async () => {
+  await renderApp({ path });
+
+  await screen.findByRole('button', { name: 'Change my stage' });
+
+  expect(screen.queryByRole('button', { name: 'When to stop and call' })).toBeNull();
+});
+
 test('changing to postpartum in the stage picker offers the postpartum program', async () => {
   await renderApp({ ...CATALOGUE, path });
 

@@ -12,6 +12,7 @@ import { formatLongDate } from '../../domain/dateFormats';
 import type { Stage } from '../../domain/models';
 import { getPostnatalCheckWeeks, getSafetyPeriod } from '../../domain/safety';
 import { useNow } from '../../hooks/useNow';
+import { useWarningSymptomsKind } from '../../hooks/useSafety';
 import { useSaveStage } from '../../hooks/useSaveStage';
 import { useStageActions } from '../../hooks/useStageActions';
 import { MemberRecords, type MemberRecordsProps } from './MemberRecords';
@@ -37,6 +38,7 @@ function describePostnatalCheck(stage: Stage): string {
 function StageOverview({ profile, stage }: MemberRecordsProps) {
   const navigation = useNavigation();
   const now = useNow();
+  const hasWarningSymptoms = useWarningSymptomsKind() !== null;
   const saveStage = useSaveStage();
   const { setPostnatalCheck, recordLoss, turnOffGentleMode } = useStageActions();
   const { confirm } = useDialog();
@@ -91,11 +93,13 @@ function StageOverview({ profile, stage }: MemberRecordsProps) {
           label={EDIT_LABELS[stage.stage]}
           onPress={() => navigation.navigate('EditStage')}
         />
-        <SettingsRow
-          icon="medkit"
-          label="When to stop and call"
-          onPress={() => navigation.navigate('HealthInformation')}
-        />
+        {hasWarningSymptoms && (
+          <SettingsRow
+            icon="medkit"
+            label="When to stop and call"
+            onPress={() => navigation.navigate('HealthInformation')}
+          />
+        )}
       </SettingsGroup>
       <StageDateSheet
         stageName="postpartum"
