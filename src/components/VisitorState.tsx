@@ -10,7 +10,7 @@ interface VisitorStateProps {
   illustration?: IllustrationName;
 }
 
-/** Takes the place of content that needs an account. */
+/** Replaces content that needs an account. */
 export function VisitorState({ illustration = 'balance', ...text }: VisitorStateProps) {
   const navigation = useNavigation();
   return (

@@ -8,7 +8,7 @@ import type { ScrollView } from 'react-native';
 export function useScrollToEnd(shouldScroll: boolean): RefObject<ScrollView | null> {
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (shouldScroll) scrollRef.current?.scrollToEnd();
+    if (shouldScroll) scrollRef.current?.scrollToEnd({ animated: false });
   }, [shouldScroll]);
   return scrollRef;
 }

@@ -10,6 +10,7 @@ import { PinnedActions } from '../../components/PinnedActions';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StagePicker } from '../../components/StagePicker';
 import type { StageFormValues } from '../../domain/stageForm';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOperatorLinks } from '../../hooks/useOperatorLinks';
 import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { spacing } from '../../theme';
@@ -19,6 +20,7 @@ export function SignUpDetailsStep({ header }: { header: ReactNode }) {
   const { values, isSubmitting } = useFormikContext<StageFormValues>();
   const [consent, consentMeta, consentHelpers] = useField<boolean>('healthDataConsent');
   const { openPrivacy } = useOperatorLinks();
+  const isNarrow = useIsNarrowScreen();
   const scrollRef = useScrollToEnd(Boolean(consentMeta.touched && values.stage) && !isSubmitting);
 
   return (
@@ -32,7 +34,7 @@ export function SignUpDetailsStep({ header }: { header: ReactNode }) {
       }
     >
       <View style={styles.titles}>
-        <AppText variant="title" role="heading">
+        <AppText variant={isNarrow ? 'heading' : 'title'} role="heading">
           Where are you today?
         </AppText>
         <AppText color="muted">We’ll suggest sessions that suit you.</AppText>

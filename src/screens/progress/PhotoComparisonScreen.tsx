@@ -65,7 +65,7 @@ function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; default
   return (
     <>
       <SegmentedControl label="Layout" options={MODE_OPTIONS} value={mode} onChange={setMode} />
-      <View style={[styles.stage, mode === 'slider' && { minHeight: sliderHeight }]}>
+      <View style={[styles.comparison, mode === 'slider' && { minHeight: sliderHeight }]}>
         {mode === 'slider' ? (
           <ComparisonSlider before={getPhoto('before')} after={getPhoto('after')} />
         ) : (
@@ -110,7 +110,7 @@ function PhotoComparison({ photos, defaults }: { photos: GalleryPhoto[]; default
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: 220, flexDirection: 'row', gap: spacing.xs },
+  comparison: { flexGrow: 1, minHeight: 220, flexDirection: 'row', gap: spacing.xs },
   half: { flex: 1, alignSelf: 'center', aspectRatio: 9 / 16 },
   image: { flex: 1, borderRadius: radii.md },
   badge: { position: 'absolute', top: spacing.xs, left: spacing.xs },
