@@ -53,7 +53,9 @@ function DialogView({ dialog }: { dialog: Dialog }) {
       <FadeIn style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.text}>
-            <IconCircle icon={icon} tone={tone} size={56} />
+            <View style={styles.icon}>
+              <IconCircle icon={icon} tone={tone} size={56} />
+            </View>
             <AppText variant="subheading" role="heading" align="center">
               {title}
             </AppText>
@@ -95,5 +97,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: spacing.sm, padding: spacing.lg },
-  text: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  icon: { alignSelf: 'center' },
+  text: { gap: spacing.sm, marginBottom: spacing.sm },
 });
