@@ -204,32 +204,13 @@ function hashText(text: string): number {
   return hash >>> 0;
 }
 
-/** In each rank, lower is better. */
-interface Candidate {
-  session: Session;
-  weekRank: number;
-  durationRank: number;
-  preferenceRank: number;
-}
-
-function compareFit(first: Candidate, second: Candidate): number {
-  return (
-    first.weekRank - second.weekRank ||
-    first.durationRank - second.durationRank ||
-    first.preferenceRank - second.preferenceRank
-  );
-}
-
-/** Reorders only candidates that fit equally well. */
-function sortRepeatedThumbnailsLast(candidates: readonly Candidate[]): Candidate[] {
-  const countsByUrl = new Map<string, number>();
-  return candidates
-    .map((candidate) => {
-      const repeatCount = countsByUrl.get(candidate.session.thumbUrl) ?? 0;
-      countsByUrl.set(candidate.session.thumbUrl, repeatCount + 1);
-      return { ...candidate, repeatCount };
-    })
-    .sort((first, second) => compareFit(first, second) || first.repeatCount - second.repeatCount);
+/** Shows each thumbnail once before any is shown again, and otherwise keeps the order. */
+function sortRepeatedThumbnailsLast(sessions: readonly Session[]): Session[] {
+  const countEarlierUses = (session: Session) =>
+    sessions
+      .slice(0, sessions.indexOf(session))
+      .filter(({ thumbUrl }) => thumbUrl === session.thumbUrl).length;
+  return [...sessions].sort((first, second) => countEarlierUses(first) - countEarlierUses(second));
 }
 
 /**
@@ -254,7 +235,7 @@ export function suggestSessions(
   const outdatedSessionIds = getOutdatedSessionIds(context);
   const newSessions = fittingSessions.filter((session) => !recentSessionIds.has(session.id));
 
-  const candidates = (newSessions.length > 0 ? newSessions : fittingSessions)
+  const suggestions = (newSessions.length > 0 ? newSessions : fittingSessions)
     .map((session) => ({
       session,
       weekRank: outdatedSessionIds.has(session.id) ? 1 : 0,
@@ -262,9 +243,14 @@ export function suggestSessions(
       preferenceRank: getPreferenceRank(session, preferences) ?? 0,
       dailyRank: hashText(today + session.id),
     }))
-    .sort((first, second) => compareFit(first, second) || first.dailyRank - second.dailyRank);
-
-  return sortRepeatedThumbnailsLast(candidates)
+    .sort(
+      (first, second) =>
+        first.weekRank - second.weekRank ||
+        first.durationRank - second.durationRank ||
+        first.preferenceRank - second.preferenceRank ||
+        first.dailyRank - second.dailyRank,
+    )
     .slice(0, SUGGESTION_COUNT)
     .map(({ session }) => session);
+  return sortRepeatedThumbnailsLast(suggestions);
 }
