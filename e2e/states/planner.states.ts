@@ -24,6 +24,8 @@ test('reminders that are off, and no connection', async ({ page }) => {
   await page.getByRole('tab', { name: /^Tomorrow/ }).click();
   await setOffline(page, true);
   await inspectText(page, 'Plan a session', 'planner-offline');
+  await pressButton(page, 'Next week');
+  await inspectText(page, 'Nothing planned this week', 'planner-empty-week');
 });
 
 test('a member without access', async ({ page }) => {

@@ -47,12 +47,20 @@ test('the week shows missed, done and planned sessions', async () => {
 
 test("next week's plan appears after Next week", async () => {
   await renderPlanner([buildPlan('2027-01-18T08:00')]);
-  await screen.findByText('Nothing planned yet');
+  await screen.findByText('Nothing planned this week');
 
   await pressButton('Next week');
 
   expect(await findPlanCard('08:00 · 10 min')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: '18 – 24 January' })).toBeOnTheScreen();
+});
+
+test('an empty week links to the next plan', async () => {
+  await renderPlanner([buildPlan('2027-02-03T08:00')]);
+
+  await pressButton('Next plan: 3 Feb 08:00');
+
+  expect(await findPlanCard('08:00 · 10 min')).toBeOnTheScreen();
 });
 
 test('a link with an invalid date opens the current week', async () => {

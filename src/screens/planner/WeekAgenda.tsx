@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Touchable } from '../../components/Touchable';
@@ -14,6 +13,7 @@ import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useNow } from '../../hooks/useNow';
 import { useRefreshAll } from '../../hooks/useRefreshAll';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { EmptyWeek } from './EmptyWeek';
 import { PlanCard } from './PlanCard';
 import { ReminderNotice } from './ReminderNotice';
 import { usePlanActions } from './usePlanActions';
@@ -63,10 +63,11 @@ export function WeekAgenda(props: WeekAgendaProps) {
       >
         <ReminderNotice entries={entries} />
         {isWeekEmpty && (
-          <EmptyState
-            title={isWeekPast ? 'Nothing was planned' : 'Nothing planned yet'}
-            message="Even ten minutes count. Pick a session and a time that suits you."
-            action={{ label: 'Plan a session', variant: 'primary', onPress: onAddPlan }}
+          <EmptyWeek
+            entries={entries}
+            isPast={isWeekPast}
+            onSelectDate={onSelectDate}
+            onAddPlan={onAddPlan}
           />
         )}
         {visibleDays.map(({ date, dayEntries }) => (
