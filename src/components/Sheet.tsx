@@ -16,6 +16,8 @@ import { ToastHost } from './ToastHost';
 
 /** iOS ignores a presentation that starts in the same frame as a Modal's dismissal. */
 const MODAL_DISMISSAL_MS = 50;
+/** The largest scale at which a word of 15 letters fits a 320-point screen. */
+const TITLE_FONT_SCALE = 1.5;
 
 interface SheetProps {
   isVisible: boolean;
@@ -135,7 +137,11 @@ function MountedSheet({
             >
               {!isTitleHidden && (
                 <View style={styles.titles}>
-                  <AppText variant="heading" role="heading">
+                  <AppText
+                    variant="heading"
+                    role="heading"
+                    maxFontSizeMultiplier={TITLE_FONT_SCALE}
+                  >
                     {title}
                   </AppText>
                   {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
