@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { signIn } from '../support/app';
+import { pressButton, signIn } from '../support/app';
 import { inspectScreen } from '../support/inspectScreen';
 import { createMember, syncRecords } from '../support/members';
 import {
@@ -40,7 +40,7 @@ test('the first plan', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Nothing planned yet' })).toBeVisible();
   await inspectScreen(page, 'planner-empty');
 
-  await page.getByRole('button', { name: 'Plan a session' }).click();
+  await pressButton(page, 'Plan a session');
   await expect(page.getByRole('heading', { name: 'Next in First Steps' })).toBeVisible();
   await inspectScreen(page, 'planner-choose-session');
 
@@ -55,7 +55,7 @@ test('the first plan', async ({ page }) => {
 test('a program plan', async ({ page }) => {
   const member = await createMember();
   await signIn(page, member, `/programs/${await enrollInProgram(member, 'Daily Pilates')}`);
-  await page.getByRole('button', { name: 'Plan my program' }).click();
+  await pressButton(page, 'Plan my program');
   await expect(page.getByRole('button', { name: 'Plan 11 sessions' })).toBeInViewport();
   await inspectScreen(page, 'planner-program-sheet');
 });

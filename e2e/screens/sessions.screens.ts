@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '@playwright/test';
 
-import type { SyncRequest } from '../../src/domain/models';
 import { buildWorkoutLog } from '../../test/builders';
-import { setOffline, signIn } from '../support/app';
-import { API_URL } from '../support/environment';
+import { invalidateSentLogs, pressButton, setOffline, signIn } from '../support/app';
 import { inspectScreen } from '../support/inspectScreen';
 import { createMember, findSession, getDemoMember, syncRecords } from '../support/members';
 import { chooseFilter } from '../support/search';
@@ -16,7 +14,7 @@ test('search and favourites of a pregnant member', async ({ page }) => {
   await inspectScreen(page, 'search-results');
 
   await chooseFilter(page, 'Activity', 'Pilates');
-  await page.getByRole('button', { name: 'Activity filter' }).click();
+  await pressButton(page, /^Activity filter/);
   await expect(page.getByRole('checkbox', { name: 'Pilates' })).toBeChecked();
   await inspectScreen(page, 'search-filter');
   await page.getByRole('button', { name: /^Show / }).click();
@@ -52,7 +50,7 @@ test('session detail, its note and its log', async ({ page }) => {
   await expect(page.getByText('12 exercises')).toBeVisible();
   await inspectScreen(page, 'session-detail');
 
-  await page.getByRole('button', { name: 'Add a note' }).click();
+  await pressButton(page, 'Add a note');
   await page
     .getByRole('textbox', { name: 'Personal note' })
     .fill('Use the chair for the split squats.');
@@ -60,10 +58,10 @@ test('session detail, its note and its log', async ({ page }) => {
   await page.keyboard.press('Escape');
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await inspectScreen(page, 'session-note-discard');
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await pressButton(page, 'Keep editing');
 
   await setOffline(page, true);
-  await page.getByRole('button', { name: 'Save note' }).click();
+  await pressButton(page, 'Save note');
   await expect(page.getByRole('dialog')).toBeHidden();
   const historyRow = page.getByRole('button', { name: '2 January 2027' });
   await historyRow.scrollIntoViewIfNeeded();
@@ -79,16 +77,11 @@ test('a change that the server rejects', async ({ page }) => {
   const log = buildWorkoutLog({ id: randomUUID(), sessionId: session.id });
   await syncRecords(member, { workoutLogs: [log] });
   await signIn(page, member, `/logs/${log.id}`);
-  // The form accepts only valid values, so the request is made invalid on its way to the server.
-  await page.route(`${API_URL}/sync`, (route) => {
-    const request: SyncRequest = route.request().postDataJSON();
-    request.changes.workoutLogs?.forEach((sentLog) => Object.assign(sentLog, { loadsKg: 900 }));
-    return route.continue({ postData: request });
-  });
+  await invalidateSentLogs(page);
   await page.getByRole('textbox', { name: 'Loads' }).fill('9');
-  await page.getByRole('button', { name: 'Save changes' }).click();
+  await pressButton(page, 'Save changes');
 
-  await page.getByRole('button', { name: 'Review' }).click();
+  await pressButton(page, 'Review');
   await expect(page.getByText(/^Loads: /)).toBeVisible();
   await inspectScreen(page, 'sync-issues');
 });

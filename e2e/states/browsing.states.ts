@@ -72,7 +72,7 @@ test('a lapsed member', async ({ page }) => {
 
 test('a father', async ({ page }) => {
   await signIn(page, await getDemoMember('father'));
-  await inspectText(page, 'How long have you got?', 'home-father');
+  await inspectText(page, 'Functional Dad', 'home-father');
 });
 
 test('offline', async ({ page }) => {
