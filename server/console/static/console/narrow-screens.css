@@ -113,6 +113,9 @@
     padding: 0;
     border: 0;
   }
+  #result_list .field-render_title {
+    min-width: 0;
+  }
   #result_list tbody th {
     flex: 1 0 calc(100% - 48px);
     overflow-wrap: anywhere;
