@@ -30,7 +30,7 @@ def test_valid_request_gets_a_documented_success(account, operation):
     assert str(response.status_code) in operation.definition.raw["responses"]
 
 
-# schema.parametrize() would give every operation the same node id, which pytest-xdist runs once.
+# schema.parametrize() would give every operation the same node id.
 @pytest.mark.parametrize("operation", OPERATIONS.values(), ids=OPERATIONS)
 @given(data=strategies.data())
 @settings(max_examples=10, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
