@@ -3,8 +3,8 @@ import { isAxiosError } from 'axios';
 import type { FieldErrors } from '../../domain/records';
 import type { components } from './schema';
 
-const UNREACHABLE_MESSAGE = "We can't reach Fernwell. Check your connection and try again.";
-const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
+const UNREACHABLE_MESSAGE = 'We can’t reach Fernwell. Check your connection and try again.';
+export const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
 
 /** A failed request. `message` is fit to show to the user. */
 export class ApiError extends Error {
