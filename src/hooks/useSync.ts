@@ -8,7 +8,7 @@ import { LOCAL_QUERY_OPTIONS, restartQueries } from './localQueries';
 import { useLiveEvents } from './useLiveEvents';
 
 const SYNC_KEY = ['sync'];
-const QUEUE_SUMMARY_KEY = ['syncQueueSummary'];
+const SYNC_STATE_KEY = ['syncState'];
 const NO_REJECTIONS: RecordRejection[] = [];
 
 /** Sync runs as a query, for react-query's backoff and its foreground and reconnection triggers. */
@@ -42,7 +42,7 @@ export function useSyncStatus(): SyncStatus {
   const { failureReason } = useQuery({ ...getSyncOptions(account), enabled: false });
   const { data: summary } = useQuery({
     ...LOCAL_QUERY_OPTIONS,
-    queryKey: QUEUE_SUMMARY_KEY,
+    queryKey: [...SYNC_STATE_KEY, 'queueSummary'],
     queryFn: () => requireAccount(account).sync.getQueueSummary(),
     enabled: account !== null,
   });
@@ -52,6 +52,17 @@ export function useSyncStatus(): SyncStatus {
     failure: failureReason,
     retry: useRestartSync(),
   };
+}
+
+/** False until the account's first sync on this phone, when its history may still be missing. */
+export function useHasSynced(): boolean {
+  const account = useAccount();
+  const { data } = useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: [...SYNC_STATE_KEY, 'hasSynced'],
+    queryFn: async () => (await account?.sync.hasSynced()) ?? false,
+  });
+  return data ?? false;
 }
 
 /** Mounted once: syncs on start, on foreground, on reconnection, after a write and on a live event. */
@@ -64,7 +75,7 @@ export function useAutomaticSync(): void {
   useEffect(
     () =>
       account.records.subscribe(({ source }) => {
-        void restartQueries(queryClient, QUEUE_SUMMARY_KEY);
+        void restartQueries(queryClient, SYNC_STATE_KEY);
         if (source === 'local') restartSync();
       }),
     [account, queryClient, restartSync],

@@ -9,6 +9,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import { useProfileQuery } from '../../hooks/useProfile';
 import { useRecordsQuery } from '../../hooks/useRecords';
+import { useHasSynced } from '../../hooks/useSync';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 
 export function Greeting() {
@@ -16,6 +17,7 @@ export function Greeting() {
   const { data: profile, isPending } = useProfileQuery();
   const logs = useRecordsQuery('workoutLogs').data;
   const { weekStartsOn } = useLocale();
+  const hasSynced = useHasSynced();
   const now = useNow();
   if (isPending) return null;
 
@@ -32,7 +34,7 @@ export function Greeting() {
             : 'A few minutes are enough'}
         </AppText>
       </View>
-      {profile && logs && (
+      {logs && (logs.length > 0 || hasSynced) && (
         <Card
           accessibilityLabel={`${formatCount(logs.length, 'session')} completed`}
           onPress={() =>

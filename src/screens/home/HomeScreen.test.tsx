@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { FAKE_EMAIL, FAKE_PASSWORD } from '../../../dev/fakeServer/fixtures';
 import {
   buildProgramRecords,
   CATALOGUE,
@@ -8,7 +9,7 @@ import {
 } from '../../../test/programFixtures';
 import { launchApp, renderApp } from '../../../test/renderApp';
 import { createTestPhone } from '../../../test/testPhone';
-import { pressButton } from '../../../test/userActions';
+import { fillField, pressButton } from '../../../test/userActions';
 import { formatShortDate } from '../../domain/dateFormats';
 
 const POSTPARTUM_WEEK_7 = { stage: 'postpartum', birthDate: getDateFromToday(-43) } as const;
@@ -99,4 +100,17 @@ test('recovers with Retry when the catalogue could not be loaded', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('How long have you got?')).toBeOnTheScreen();
+});
+
+test('shows no session count before her history has reached the phone', async () => {
+  const phone = createTestPhone(CATALOGUE);
+  phone.server.addRoute('POST /sync', () => 'unreachable');
+  launchApp(phone, 'sign-in');
+
+  await fillField('Email', FAKE_EMAIL);
+  await fillField('Password', FAKE_PASSWORD);
+  await pressButton('Sign in');
+
+  await screen.findByText('Can’t reach Fernwell');
+  expect(screen.queryByLabelText('0 sessions completed')).toBeNull();
 });
