@@ -27,7 +27,7 @@ test('acceptance check 10: a favourite and a note made offline survive a reload 
   await saveNote(page, 'Knees bent');
   await page.reload();
 
-  await expect(page.getByRole('status')).toHaveText("You're offline · 2 changes waiting");
+  await expect(page.getByRole('status')).toHaveText('You’re offline · 2 changes waiting');
   await expect(page.getByText('Knees bent')).toBeVisible();
   await page.getByRole('button', { name: 'Play', exact: true }).click();
   await expect(page.getByText('Connect to play this video')).toBeVisible();

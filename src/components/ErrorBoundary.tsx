@@ -34,7 +34,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
       <View style={styles.screen}>
         <ErrorState
           title="Something went wrong"
-          message="Everything you've saved is still here. Let's try that again."
+          message="Everything you’ve saved is still here. Let’s try that again."
           onRetry={this.handleRetry}
         />
       </View>

@@ -5,6 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccount } from '../context/AuthContext';
 import { useToast } from '../context/ToastContext';
 import type { Session } from '../domain/models';
+import { useAttemptSave } from '../hooks/useAttemptSave';
 import { useFavourite } from '../hooks/useFavourite';
 import { IconButton, type IconButtonVariant } from './IconButton';
 
@@ -25,21 +26,15 @@ export function FavouriteButton({
   const navigation = useNavigation();
   const account = useAccount();
   const { showToast } = useToast();
+  const attemptSave = useAttemptSave();
   const { isFavourite, setIsFavourite } = useFavourite(session.id);
 
   async function saveFavourite(shouldBeFavourite: boolean) {
-    try {
-      await setIsFavourite(shouldBeFavourite);
-      if (hasUndo && !shouldBeFavourite) {
-        showToast({
-          message: 'Removed from your favourites',
-          action: { label: 'Undo', onPress: () => saveFavourite(true) },
-        });
-      }
-    } catch {
+    const isSaved = await attemptSave(() => setIsFavourite(shouldBeFavourite));
+    if (isSaved && hasUndo && !shouldBeFavourite) {
       showToast({
-        kind: 'error',
-        message: "We couldn't update your favourites. Please try again.",
+        message: 'Removed from your favourites',
+        action: { label: 'Undo', onPress: () => saveFavourite(true) },
       });
     }
   }

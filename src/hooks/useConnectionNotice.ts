@@ -36,10 +36,10 @@ export function useConnectionNotice(): ConnectionNotice | null {
   const waitingText = `${formatCount(queuedCount, 'change')} waiting`;
   const waitingSuffix = queuedCount > 0 ? ` · ${waitingText}` : '';
 
-  if (!isOnline) return { kind: 'offline', message: `You're offline${waitingSuffix}` };
+  if (!isOnline) return { kind: 'offline', message: `You’re offline${waitingSuffix}` };
   if (failure) {
     const isTransient = failure instanceof ApiError && failure.isTransient;
-    const cause = isTransient ? "Can't reach Fernwell" : "Can't sync right now";
+    const cause = isTransient ? 'Can’t reach Fernwell' : 'Can’t sync right now';
     return { kind: 'unreachable', message: cause + waitingSuffix };
   }
   if (rejections.length > 0) {

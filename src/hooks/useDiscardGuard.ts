@@ -10,7 +10,7 @@ export function useConfirmDiscard(hasUnsavedChanges: boolean): () => Promise<boo
     !hasUnsavedChanges ||
     confirm({
       title: 'Discard your changes?',
-      message: "What you've entered hasn't been saved.",
+      message: 'What you’ve entered hasn’t been saved.',
       icon: 'create-outline',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',

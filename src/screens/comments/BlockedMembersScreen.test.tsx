@@ -26,6 +26,6 @@ test('a failed unblock is shown and keeps the member listed', async () => {
 
   await pressButton('Unblock Kim');
 
-  await screen.findByText(/We can't reach Fernwell/);
+  await screen.findByText(/We can’t reach Fernwell/);
   expect(screen.getByText('Kim')).toBeOnTheScreen();
 });

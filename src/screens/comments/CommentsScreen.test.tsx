@@ -168,7 +168,7 @@ describe('moderation', () => {
 
     await runAction('Delete comment', 'Delete');
 
-    await screen.findByText(/We can't reach Fernwell/);
+    await screen.findByText(/We can’t reach Fernwell/);
     expect(screen.getByText('Hi')).toBeOnTheScreen();
   });
 

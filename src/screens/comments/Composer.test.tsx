@@ -30,7 +30,7 @@ async function postWithLostReply(text: string) {
     return 'unreachable';
   });
   await postText(text);
-  await screen.findByText(/We can't reach Fernwell/);
+  await screen.findByText(/We can’t reach Fernwell/);
   phone.server.addRoute(POST_ROUTE, phone.storeComment);
   return phone;
 }
@@ -94,7 +94,7 @@ test('the live arrival of a post whose reply was lost clears the composer', asyn
   act(publishChange);
 
   await waitForDraft('');
-  expect(screen.queryByText(/We can't reach Fernwell/)).toBeNull();
+  expect(screen.queryByText(/We can’t reach Fernwell/)).toBeNull();
 });
 
 test('a draft survives leaving the screen', async () => {
@@ -137,7 +137,7 @@ test('nothing is posted while the new name cannot sync', async () => {
   await fillField('Display name', 'Nour');
   await pressButton('Save and post');
 
-  await screen.findByText(/We can't reach Fernwell/);
+  await screen.findByText(/We can’t reach Fernwell/);
   expect(comments).toEqual([]);
 });
 

@@ -94,5 +94,5 @@ it('counts a favourite made offline as waiting', async () => {
   const phone = await renderSearch();
   act(() => phone.isOffline.set(true));
   fireEvent.press(screen.getByRole('button', { name: 'Add Core pilates to favourites' }));
-  expect(await screen.findByText("You're offline · 1 change waiting")).toBeOnTheScreen();
+  expect(await screen.findByText('You’re offline · 1 change waiting')).toBeOnTheScreen();
 });

@@ -51,12 +51,12 @@ test('hides the unreachable banner after a successful Retry', async () => {
   await phone.signIn();
   phone.server.addRoute('POST /sync', () => ({ status: 503 }));
   launchApp(phone, 'favourites');
-  await screen.findByText("Can't reach Fernwell");
+  await screen.findByText('Can’t reach Fernwell');
   phone.server.addRoute('POST /sync', ({ body }) => ({
     body: phone.server.records.handleSync(body as SyncRequest),
   }));
   await pressButton('Retry sync');
-  await waitFor(() => expect(screen.queryAllByText("Can't reach Fernwell")).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText('Can’t reach Fernwell')).toHaveLength(0));
 });
 
 test('does not blame the connection when the server refuses the sync', async () => {
@@ -64,5 +64,5 @@ test('does not blame the connection when the server refuses the sync', async () 
   await phone.signIn();
   phone.server.addRoute('POST /sync', () => ({ status: 400 }));
   launchApp(phone, 'favourites');
-  expect(await screen.findByText("Can't sync right now")).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t sync right now')).toBeOnTheScreen();
 });
