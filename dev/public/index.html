@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* Text in a row shrinks below its longest word, as it does on a phone. */
+      :where([dir='auto']) {
+        min-width: 0;
+      }
       /* A multiline TextInput grows with its text, as it does on a phone. */
       textarea {
         field-sizing: content;

@@ -33,7 +33,7 @@ for (const outcome of ['pending', 'failed'] as const) {
 test('an empty catalogue', async ({ page }) => {
   await rewriteReplies<Catalogue>(page, '/catalogue', () => ({ sessions: [], programs: [] }));
   await page.goto('/home');
-  await inspectText(page, 'Search all sessions', 'home-empty');
+  await inspectText(page, 'Check again', 'home-empty');
   await page.getByRole('tab', { name: 'Programs' }).click();
   await inspectText(page, 'No programs here yet', 'programs-empty');
   await page.getByRole('tab', { name: 'Search' }).click();

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { ContinueCard } from '../../components/ContinueCard';
 import { Deferred } from '../../components/Deferred';
+import { EmptyCatalogueState } from '../../components/EmptyCatalogueState';
 import { FadeIn } from '../../components/FadeIn';
 import { NextPlanCard } from '../../components/NextPlanCard';
 import { ProgramCard } from '../../components/ProgramCard';
@@ -58,7 +59,11 @@ export function HomeSections({ data }: { data: ProgramsData }) {
       <NextPlanCard />
       <Deferred>
         <FadeIn index={1}>
-          <TimeSuggestions context={context} logs={logs} />
+          {context.catalogue.sessions.length > 0 ? (
+            <TimeSuggestions context={context} logs={logs} />
+          ) : (
+            <EmptyCatalogueState />
+          )}
         </FadeIn>
         {stage && <StageLink stage={stage} now={now} />}
         <ProgramCarousel title="Your programs" summaries={otherActive} />

@@ -2,6 +2,7 @@ import { StyleSheet, View, type ListRenderItem } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmptyCatalogueState } from '../../components/EmptyCatalogueState';
 import { EmptyState } from '../../components/EmptyState';
 import { SessionList } from '../../components/SessionList';
 import { SessionRow } from '../../components/SessionRow';
@@ -53,7 +54,7 @@ export function SearchResults({ sessions, query, filters, onClear }: SearchResul
       action={{ label: 'Clear filters', onPress: onClear }}
     />
   ) : (
-    <EmptyState title="Sessions are on their way" message="Pull down to check again." />
+    <EmptyCatalogueState />
   );
 
   return (
