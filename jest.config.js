@@ -1,27 +1,30 @@
-const sharedConfig = {
+const appConfig = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/cancelPendingTimeouts.ts', '<rootDir>/test/setup.ts'],
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
 };
 
-// Screen tests (*.test.tsx) run under both presets; other tests run once.
 module.exports = {
   // Jest's default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
   testTimeout: 90_000,
   projects: [
+    // The rules import no React Native, so they skip its set-up.
+    { displayName: 'domain', roots: ['<rootDir>/src/domain'] },
     {
-      ...sharedConfig,
+      ...appConfig,
       displayName: 'ios',
       preset: 'jest-expo/ios',
       testMatch: ['**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['/src/domain/'],
     },
+    // Screens, components and native adapters run under both presets.
     {
-      ...sharedConfig,
+      ...appConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
-      testMatch: ['**/*.test.tsx'],
+      testMatch: ['**/src/{screens,components,services}/**/*.test.tsx'],
     },
   ],
 };

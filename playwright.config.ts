@@ -14,7 +14,8 @@ const MANAGE = 'npm run -s dev:manage --';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  // One more than two cores, because the playback tests mostly wait for the video.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   // The reporter lists a test that passed only on its retry as flaky.
   retries: process.env.CI ? 1 : 0,

@@ -10,6 +10,8 @@ import {
   pressPlay,
 } from './support/player';
 
+const BLANK_SEGMENT_PATH = 'e2e/support/blank.mpegts';
+
 test('acceptance check 2: Play opens the Paywall when the entitlement has expired', async ({
   page,
 }) => {
@@ -24,11 +26,13 @@ test('acceptance check 2: Play opens the Paywall when the entitlement has expire
 test('acceptance check 4: 20 minutes at MET 6 and 70 kg log 140 kcal in Stats', async ({
   page,
 }) => {
-  // 75 s of playback at best; decoding on a busy machine takes several times longer.
+  // 75 s of playback at best, and several times that on a busy machine.
   test.setTimeout(600_000);
   const member = await createMember();
   const updatedAt = new Date(Date.parse(member.user.profile.updatedAt) + 1).toISOString();
   await syncRecords(member, { profiles: [{ ...member.user.profile, weightKg: 70, updatedAt }] });
+  // Decoding 20 minutes of 720p would take most of a core, so each segment is a small blank one.
+  await page.route('**/videos/**/*.ts', (route) => route.fulfill({ path: BLANK_SEGMENT_PATH }));
   await openSession(page, member, 'Feel-good cardio');
 
   await pressPlay(page);

@@ -1,4 +1,5 @@
 import type {
+  Comment,
   Enrollment,
   Entitlement,
   Measurement,
@@ -151,6 +152,25 @@ export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlem
     isCancelled: false,
     isTrialAvailable: true,
     updatedAt: INSTANT,
+    ...overrides,
+  };
+}
+
+let lastCommentIndex = 0;
+
+/** Each comment is a second newer than the one built before it. */
+export function buildComment(overrides: Partial<Comment> = {}): Comment {
+  lastCommentIndex += 1;
+  return {
+    id: `comment-${lastCommentIndex}`,
+    sessionId: 'legs',
+    authorId: 'sofia',
+    authorName: 'Sofia',
+    isCoach: false,
+    text: 'Can I do this without dumbbells?',
+    status: 'visible',
+    createdAt: new Date(Date.UTC(2027, 0, 1, 9, 0, lastCommentIndex)).toISOString(),
+    isReportedByMe: false,
     ...overrides,
   };
 }

@@ -1,32 +1,13 @@
 import type { FakeServer } from '../dev/fakeServer/fakeServer';
 import type { FakeRequest } from '../dev/fakeServer/router';
 import type { Comment, UserBlock } from '../src/domain/models';
-import { buildSession } from './builders';
+import { buildComment, buildSession } from './builders';
 import { createTestPhone, type TestPhoneOptions } from './testPhone';
 
 export const SESSION_ID = 'legs';
 export const THREAD_PATH = `sessions/${SESSION_ID}/comments`;
 export const LIST_ROUTE = 'GET /sessions/:id/comments';
 export const POST_ROUTE = 'POST /sessions/:id/comments';
-
-let lastIndex = 0;
-
-/** Each comment is a second newer than the one built before it. */
-export function buildComment(overrides: Partial<Comment> = {}): Comment {
-  lastIndex += 1;
-  return {
-    id: `comment-${lastIndex}`,
-    sessionId: SESSION_ID,
-    authorId: 'sofia',
-    authorName: 'Sofia',
-    isCoach: false,
-    text: 'Can I do this without dumbbells?',
-    status: 'visible',
-    createdAt: new Date(Date.UTC(2027, 0, 1, 9, 0, lastIndex)).toISOString(),
-    isReportedByMe: false,
-    ...overrides,
-  };
-}
 
 /** Adds the comment and block routes for one thread. `comments` is oldest first. */
 function addCommentRoutes(server: FakeServer, comments: Comment[], pageSize: number) {

@@ -5,7 +5,7 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 // The first render of a file loads and transforms the screen's modules.
 configure({ asyncUtilTimeout: 45_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
+notifyManager.setBatchNotifyFunction((notifyAll) => act(notifyAll));
 // Screen tests run on real timers and real SQLite, so updates also arrive outside `act`.
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });

@@ -1,4 +1,4 @@
-import { buildComment } from '../../test/commentThread';
+import { buildComment } from '../../test/builders';
 import {
   authorNameFormSchema,
   commentFormSchema,

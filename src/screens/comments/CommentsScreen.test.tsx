@@ -2,9 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { buildErrorReply } from '../../../dev/fakeServer/router';
-import { buildSession } from '../../../test/builders';
+import { buildSession, buildComment } from '../../../test/builders';
 import {
-  buildComment,
   createThreadPhone,
   LIST_ROUTE,
   SESSION_ID,

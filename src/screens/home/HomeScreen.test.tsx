@@ -78,7 +78,7 @@ test('asks whether anything has changed past the due date, until she says not ye
 
   await pressButton('Not yet');
 
-  await waitFor(() => expect(screen.queryByText('Has anything changed?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Has anything changed?')).not.toBeOnTheScreen());
 });
 
 test('shows a visitor locked programs and a way to sign up', async () => {

@@ -68,7 +68,7 @@ describe('Session Complete', () => {
     await finishAfter(300);
     fireEvent.changeText(await screen.findByLabelText('Note'), 'Felt strong');
     await pressButton('Keep going');
-    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen());
 
     await pressButton('Close player');
 
@@ -81,7 +81,7 @@ describe('Session Complete', () => {
     await pressButton('Finish');
     await fillField('Note', 'Felt strong');
     await pressButton('Keep going');
-    await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen());
 
     await pressButton('Close player');
 

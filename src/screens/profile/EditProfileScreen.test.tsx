@@ -41,7 +41,7 @@ test('hides the weight field with "Hide weight and calories"', async () => {
 
   fireEvent.press(await screen.findByRole('switch', { name: 'Hide weight and calories' }));
 
-  await waitFor(() => expect(screen.queryByLabelText('Weight (optional)')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Weight (optional)')).not.toBeOnTheScreen());
 });
 
 test('asks before discarding typed text', async () => {

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { buildComment, createThreadPhone, SESSION_ID } from '../../../test/commentThread';
+import { buildComment } from '../../../test/builders';
+import { createThreadPhone, SESSION_ID } from '../../../test/commentThread';
 import { fetchCommentPage, refetchNewestPage } from './commentsApi';
 
 const PAGE_SIZE = 3;
