@@ -1,11 +1,10 @@
-import { memo, useState } from 'react';
+import { memo, useState, type Dispatch, type SetStateAction } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Sheet } from '../../components/Sheet';
-import { listOptions } from '../../domain/labels';
 import type { SearchFilters } from '../../domain/search';
 import { formatCount } from '../../domain/text';
 import {
@@ -17,7 +16,7 @@ import {
 
 interface FilterProps {
   filters: SearchFilters;
-  onChange: (filters: SearchFilters) => void;
+  onChange: Dispatch<SetStateAction<SearchFilters>>;
 }
 
 /** A chip for each filter group, and the sheet that edits it. */
@@ -42,7 +41,17 @@ export function FilterBar({
             <Button label={`Show ${formatCount(resultCount, 'session')}`} onPress={closeSheet} />
           }
         >
-          <FilterOptions group={group} filters={filters} onChange={onChange} />
+          <ChipRow isWrapping>
+            {Object.keys(group.labels).map((value) => (
+              <FilterOption
+                key={value}
+                group={group}
+                value={value}
+                isSelected={getSelectedValues(filters, group).includes(value)}
+                onChange={onChange}
+              />
+            ))}
+          </ChipRow>
         </Sheet>
       ))}
     </>
@@ -88,19 +97,24 @@ const FilterChips = memo(function FilterChips({
   );
 });
 
-function FilterOptions({ group, filters, onChange }: FilterProps & { group: FilterGroup }) {
-  const selectedValues = getSelectedValues(filters, group);
-  return (
-    <ChipRow isWrapping>
-      {listOptions(group.labels).map(({ value, label }) => (
-        <Chip
-          key={value}
-          role="checkbox"
-          label={label}
-          isSelected={selectedValues.includes(value)}
-          onPress={() => onChange(toggleFilterValue(filters, group, value))}
-        />
-      ))}
-    </ChipRow>
-  );
+interface FilterOptionProps extends Pick<FilterProps, 'onChange'> {
+  group: FilterGroup;
+  value: string;
+  isSelected: boolean;
 }
+
+const FilterOption = memo(function FilterOption({
+  group,
+  value,
+  isSelected,
+  onChange,
+}: FilterOptionProps) {
+  return (
+    <Chip
+      role="checkbox"
+      label={group.labels[value] ?? value}
+      isSelected={isSelected}
+      onPress={() => onChange((filters) => toggleFilterValue(filters, group, value))}
+    />
+  );
+});
