@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm, paddingVertical: 7 },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
   thumbnail: { width: '37%', maxWidth: 132, aspectRatio: 3 / 2 },
-  narrowThumbnail: { width: '28%' },
+  narrowThumbnail: { width: '28%', aspectRatio: 1 },
   text: { flex: 1, gap: spacing.xxs },
 });
