@@ -6,9 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Deferred } from '../components/Deferred';
 import { useAuthState } from '../context/AuthContext';
-import { useConnectivityReporting } from '../hooks/useConnectivity';
-import { useDocumentInvalidation } from '../hooks/useDocuments';
-import { useRecordInvalidation } from '../hooks/useRecords';
 import type { AuthState } from '../services/account/authManager';
 import { colors } from '../theme';
 import { AccountEffects } from './AccountEffects';
@@ -51,9 +48,6 @@ interface AppNavigatorProps {
 
 export function AppNavigator({ isRecovering }: AppNavigatorProps) {
   const { account, cause } = useAuthState();
-  useConnectivityReporting();
-  useDocumentInvalidation();
-  useRecordInvalidation();
   // The splash screen stays for these few reads, so Home renders once, with its cards in place.
   const isLaunchDataRead = useIsLaunchDataRead();
   if (cause === 'launch' && !isLaunchDataRead) return null;

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildWorkoutLog } from '../../test/builders';
 import { renderApp } from '../../test/renderApp';
 import { pressButton } from '../../test/userActions';
+import type { SyncRequest } from '../domain/models';
 import { routes } from './routes';
 
 test.each([
@@ -25,14 +27,38 @@ test("a visitor's link to a members' screen opens Home", async () => {
   expect(await screen.findByText('Unlock every session')).toBeOnTheScreen();
 });
 
-test('Retry opens Home after the screen of the launch link failed to render', async () => {
+function failFavouritesRender() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(routes.Favourites, 'getComponent').mockReturnValue(() => {
     throw new Error('render failed');
   });
+}
+
+test('Retry opens Home after the screen of the launch link failed to render', async () => {
+  failFavouritesRender();
   await renderApp({ path: 'favourites' });
 
   await pressButton('Retry');
 
   expect(await screen.findByText(/^Hello|^Good /)).toBeOnTheScreen();
+});
+
+test('Retry shows the records of a sync that ended while the error was on screen', async () => {
+  failFavouritesRender();
+  const { server } = await renderApp();
+  const sendReply = await new Promise<() => void>((resolveRequest) =>
+    server.addRoute('POST /sync', async ({ body }) => {
+      await new Promise<void>((resolveReply) => resolveRequest(resolveReply));
+      return { body: server.records.handleSync(body as SyncRequest) };
+    }),
+  );
+  await pressButton('Favourites');
+  await screen.findByText('Something went wrong');
+
+  server.records.storeChanges({ workoutLogs: [buildWorkoutLog()] });
+  sendReply();
+  await new Promise(setImmediate);
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('1 session completed')).toBeOnTheScreen();
 });
