@@ -22,6 +22,7 @@ export function createFakeBilling() {
     isRefused: createObservable(false),
     isCancelled: createObservable(false),
     isPending: createObservable(false),
+    isStoreMissing: createObservable(false),
   };
   let accountClient: AxiosInstance | null = null;
 
@@ -46,7 +47,9 @@ export function createFakeBilling() {
     const apiBilling = createApiBilling(dependencies);
     return {
       ...apiBilling,
-      isPurchaseAvailable: true,
+      get isPurchaseAvailable() {
+        return !switches.isStoreMissing.get();
+      },
       startTrial: () => delayReply(apiBilling.startTrial),
       restore: () => delayReply(apiBilling.restore),
       purchase: () =>

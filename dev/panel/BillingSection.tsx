@@ -31,6 +31,7 @@ export function BillingSection({ services: { billing } }: { services: DevService
       <PanelSwitch label="Refused purchase" state={billing.switches.isRefused} />
       <PanelSwitch label="Cancelled purchase" state={billing.switches.isCancelled} />
       <PanelSwitch label="Pending purchase" state={billing.switches.isPending} />
+      <PanelSwitch label="No store billing" state={billing.switches.isStoreMissing} />
     </PanelSection>
   );
 }

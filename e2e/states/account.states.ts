@@ -56,6 +56,13 @@ test('a purchase that is refused, then offline', async ({ page }) => {
   await inspectText(page, 'Check your connection', 'paywall-offline');
 });
 
+test('the Paywall of a build without store billing', async ({ page }) => {
+  await signIn(page, await getDemoMember('expired'), '/profile');
+  await withDevPanel(page, () => page.getByRole('switch', { name: 'No store billing' }).click());
+  await pressButton(page, 'Subscribe');
+  await inspectText(page, 'isn’t available yet', 'paywall-unavailable');
+});
+
 test('sign-in and password reset with a long email', async ({ page }) => {
   await page.goto('/sign-in');
   await fillField(page, 'Email', `${'alexandrina'.repeat(5)}@wolkenstein-family.example.com`);

@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import type { Catalogue } from '../../src/domain/models';
 import { getVisibleText, pressButton, setOffline, signIn } from '../support/app';
 import { inspectScreen, inspectSkeleton, inspectText } from '../support/inspectScreen';
-import { createMember, getDemoMember } from '../support/members';
+import { createMember, findSession, getDemoMember } from '../support/members';
 import { findProgram } from '../support/programs';
 import { lengthenCatalogueText, rewriteReplies, stubApiRequests } from '../support/screenStates';
 
@@ -110,4 +110,13 @@ test('text at its limits', async ({ page }) => {
   await inspectText(page, 'Leave program', 'programs-menu-long-text');
   await pressButton(page, 'Leave program');
   await inspectText(page, 'Stay', 'programs-leave-long-text');
+});
+
+test('a screen that fails to render', async ({ page }) => {
+  const { id } = await findSession('Legs and glutes');
+  await rewriteReplies<object>(page, '/sessions/*', (session) => ({ ...session, chapters: null }));
+  await signIn(page, await getDemoMember('pregnant'), `/sessions/${id}`);
+  await inspectText(page, 'Something went wrong', 'error-boundary');
+  await pressButton(page, 'Retry');
+  await expect(getVisibleText(page, 'Next in your program')).toBeVisible();
 });
